@@ -1,0 +1,5 @@
+import { entitlementSlice, persistedEntitlement } from './entitlementSlice.js';
+
+export const slices = [entitlementSlice];
+
+export const persistedSlices = [persistedEntitlement];
