@@ -1,0 +1,105 @@
+import { parseNumber } from './parseTables.js';
+
+export const NO_TIME = -1;
+export const NO_PICKUP = 1;
+export const NO_DROP_OFF = 2;
+
+const NOT_AVAILABLE = '1';
+const INITIAL_CAPACITY = 1 << 12;
+const GTFS_TIME = /^(\d{1,2}):([0-5]\d):([0-5]\d)$/;
+
+/** Memoizes `getValue` by text, since a feed repeats each time and headsign thousands of times. */
+function memoize(getValue) {
+  const values = new Map();
+  return (text) => {
+    let value = values.get(text);
+    if (value === undefined) {
+      value = getValue(text.trim());
+      values.set(text, value);
+    }
+    return value;
+  };
+}
+
+function parseTime(text) {
+  if (text === '') return NO_TIME;
+  const match = GTFS_TIME.exec(text);
+  if (!match) throw new Error(`the time "${text}" is not HH:MM:SS`);
+  return match[1] * 3600 + match[2] * 60 + Number(match[3]);
+}
+
+function parseSequence(text) {
+  const sequence = parseNumber(text, 'stop_sequence');
+  if (sequence >>> 0 !== sequence) {
+    throw new Error(`stop_sequence "${text}" is not a non-negative integer`);
+  }
+  return sequence;
+}
+
+function createTable(capacity, previousTable = {}) {
+  const table = {
+    tripIndexes: new Uint32Array(capacity),
+    stopIndexes: new Uint32Array(capacity),
+    sequences: new Uint32Array(capacity),
+    times: new Int32Array(capacity),
+    headsignIndexes: new Uint32Array(capacity),
+    restrictions: new Uint8Array(capacity),
+  };
+  for (const [name, column] of Object.entries(previousTable)) table[name].set(column);
+  return table;
+}
+
+function createIndexLookup(records) {
+  const indexes = new Map(records.map(({ gtfsId }, index) => [gtfsId, index]));
+  return (gtfsId) => indexes.get(gtfsId) ?? indexes.get(gtfsId.trim());
+}
+
+/**
+ * Streams stop_times.txt into one typed array a column, in file order. A row that names an unknown
+ * trip or stop is skipped and counted.
+ */
+export async function parseStopTimes(archive, { trips, stops }) {
+  const getTripIndex = createIndexLookup(trips);
+  const getStopIndex = createIndexLookup(stops);
+  const getTime = memoize(parseTime);
+  const headsigns = [''];
+  const getHeadsignIndex = memoize((text) => {
+    const index = headsigns.indexOf(text);
+    return index === -1 ? headsigns.push(text) - 1 : index;
+  });
+  let table = createTable(INITIAL_CAPACITY);
+  let rowCount = 0;
+  let skippedRowCount = 0;
+
+  const requiredColumns = ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'];
+  await archive.readRows('stop_times.txt', requiredColumns, (columns) => {
+    const getOptional = (row, index) => (index === undefined ? '' : row[index]);
+    let tripId;
+    let tripIndex;
+
+    return (row) => {
+      if (row[columns.trip_id] !== tripId) {
+        tripId = row[columns.trip_id];
+        tripIndex = getTripIndex(tripId);
+      }
+      const stopIndex = getStopIndex(row[columns.stop_id]);
+      if (tripIndex === undefined || stopIndex === undefined) {
+        skippedRowCount += 1;
+        return;
+      }
+
+      if (rowCount === table.times.length) table = createTable(rowCount * 2, table);
+      table.tripIndexes[rowCount] = tripIndex;
+      table.stopIndexes[rowCount] = stopIndex;
+      table.sequences[rowCount] = parseSequence(row[columns.stop_sequence]);
+      table.times[rowCount] = getTime(row[columns.departure_time] || row[columns.arrival_time]);
+      table.headsignIndexes[rowCount] = getHeadsignIndex(getOptional(row, columns.stop_headsign));
+      table.restrictions[rowCount] =
+        (getOptional(row, columns.pickup_type) === NOT_AVAILABLE ? NO_PICKUP : 0) |
+        (getOptional(row, columns.drop_off_type) === NOT_AVAILABLE ? NO_DROP_OFF : 0);
+      rowCount += 1;
+    };
+  });
+
+  return { ...table, headsigns, rowCount, skippedRowCount };
+}

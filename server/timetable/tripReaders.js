@@ -1,0 +1,37 @@
+import { toDayNumber } from './serviceDates.js';
+
+/** Returns every trip as a plain object. Request handlers read the patterns directly instead. */
+export function getTrips(timetable) {
+  return timetable.patterns.flatMap((pattern) =>
+    pattern.gtfsTripIds.map((gtfsId, column) => ({
+      gtfsId,
+      route: pattern.route,
+      directionId: pattern.directionId,
+      serviceId: pattern.serviceIds[column],
+      shapeId: pattern.shapeIds[column],
+      startSeconds: pattern.times[column],
+      endSeconds: pattern.times.at(column - pattern.tripCount),
+      pattern,
+      column,
+    })),
+  );
+}
+
+/** Returns the trips that run on a service date ('YYYY-MM-DD'). */
+export function getActiveTrips(timetable, date) {
+  const { serviceIds } = timetable.getServiceDay(toDayNumber(date));
+  return getTrips(timetable).filter((trip) => serviceIds.has(trip.serviceId));
+}
+
+/** Returns a trip's stop times in order. `seconds` counts from the start of the service day. */
+export function getStopTimes({ pattern, column }) {
+  return pattern.stopIds.map((stopId, position) => ({
+    stopId,
+    gtfsStopId: pattern.gtfsStopIds[position],
+    sequence: pattern.sequences[position],
+    seconds: pattern.times[position * pattern.tripCount + column],
+    headsign: pattern.headsigns[position],
+    canBoard: pattern.canBoard[position],
+    canAlight: pattern.canAlight[position],
+  }));
+}
