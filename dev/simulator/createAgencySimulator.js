@@ -1,0 +1,45 @@
+import { buildCtaAlerts } from './ctaAlerts.js';
+import { buildCtaTripUpdates, buildCtaVehiclePositions } from './ctaRealtime.js';
+import { buildMetraAlerts } from './metraAlerts.js';
+import { buildMetraTripUpdates, buildMetraVehiclePositions } from './metraRealtime.js';
+import { listNotices } from './notices.js';
+import { createScenario } from './scenario.js';
+import { simulateTrips } from './simulateTrips.js';
+
+const FEED_BUILDERS = {
+  cta: {
+    tripUpdates: buildCtaTripUpdates,
+    vehiclePositions: buildCtaVehiclePositions,
+    alerts: buildCtaAlerts,
+  },
+  metra: {
+    tripUpdates: buildMetraTripUpdates,
+    vehiclePositions: buildMetraVehiclePositions,
+    alerts: buildMetraAlerts,
+  },
+};
+
+/**
+ * Runs vehicles along the timetables that `getTimetable(agencyId)` returns. Its feeds depend only
+ * on the timetable, the clock and the scenario.
+ */
+export function createAgencySimulator({ getTimetable, clock }) {
+  const scenario = createScenario({ clock });
+
+  const findOutage = (agencyId) =>
+    scenario
+      .getState()
+      .events.find((event) => event.type === 'feedOutage' && event.agencyId === agencyId);
+
+  /** Returns a response body: a protobuf Buffer, or an object for CTA's alerts. */
+  function buildFeed(agencyId, feedName) {
+    const outage = findOutage(agencyId);
+    const now = outage?.fault === 'frozen' ? outage.startsAt : clock.now();
+    const context = { timetable: getTimetable(agencyId), state: scenario.getState(), now };
+    const content =
+      feedName === 'alerts' ? { notices: listNotices(context) } : { trips: simulateTrips(context) };
+    return FEED_BUILDERS[agencyId][feedName]({ ...context, ...content });
+  }
+
+  return { scenario, findOutage, buildFeed, hasTimetable: (id) => Boolean(getTimetable(id)) };
+}
