@@ -1,0 +1,5 @@
+import { persistedTrip, tripSlice } from './tripSlice.js';
+
+export const slices = [tripSlice];
+
+export const persistedSlices = [persistedTrip];
