@@ -1,0 +1,162 @@
+import { MAP_FONTS } from '../../config/map.js';
+import { byZoom, isEqual, toLiteral } from './expressions.js';
+import {
+  createStopLabelLayer,
+  getCasingColor,
+  getStopFillColor,
+  scaleLabel,
+  toVisibility,
+} from './layerParts.js';
+
+/** The zoom from which each mode's stops are drawn, and so can be tapped. */
+export const MIN_STOP_ZOOM = { commuter: 8.5, rail: 9.8, bus: 14 };
+const MIN_LABEL_ZOOM = { commuter: 10.8, rail: 11.3, bus: 15.5 };
+const MIN_TERMINAL_LABEL_ZOOM = { commuter: 0, rail: 9 };
+
+const HAS_OUTAGE = isEqual('hasOutage', true);
+
+/** A marker grows with the number of lines that run side by side under it. */
+const getRadius = (base, perStrand) => ['+', base, ['*', perStrand, ['get', 'strandCount']]];
+
+function createStationNameLayer(theme, layer) {
+  return createStopLabelLayer(theme, {
+    ...layer,
+    layout: {
+      'text-size': byZoom({ 10: scaleLabel(11, theme), 14: scaleLabel(13, theme) }),
+      'text-radial-offset': getRadius(0.62, 0.1),
+    },
+  });
+}
+
+function createOutageLayers(theme) {
+  const { tooLate, onPrimary } = theme.colors;
+  const layer = { filter: HAS_OUTAGE, minzoom: MIN_STOP_ZOOM.commuter };
+  return [
+    {
+      ...layer,
+      id: 'outages',
+      type: 'circle',
+      paint: {
+        'circle-radius': byZoom({ 9: 5, 13: 8 }),
+        'circle-color': tooLate,
+        'circle-stroke-color': getCasingColor(theme),
+        'circle-stroke-width': 2,
+      },
+    },
+    {
+      ...layer,
+      id: 'outage-marks',
+      type: 'symbol',
+      layout: {
+        'text-field': '!',
+        'text-font': toLiteral([MAP_FONTS.semibold]),
+        'text-size': byZoom({ 9: 9, 13: 14 }),
+        'text-allow-overlap': true,
+        'text-ignore-placement': true,
+      },
+      paint: { 'text-color': onPrimary },
+    },
+  ];
+}
+
+/** The selected stop's own layers name it, so these do not. */
+export function createStationLayers({ selectedStopId }, theme) {
+  const { colors, isDark } = theme;
+  const modes = ['commuter', 'rail'];
+  const createFilter = (mode, isTerminal) => [
+    'all',
+    isEqual('mode', mode),
+    isEqual('isTerminal', isTerminal),
+    ['!=', ['get', 'stopId'], selectedStopId],
+  ];
+
+  return [
+    ...modes.map((mode) => ({
+      id: `${mode}-stations`,
+      type: 'circle',
+      filter: isEqual('mode', mode),
+      minzoom: MIN_STOP_ZOOM[mode],
+      paint: {
+        'circle-radius': byZoom({
+          9: 1.5,
+          11: getRadius(2, 0.2),
+          14: getRadius(3.2, 0.9),
+          17: getRadius(4, 2),
+        }),
+        'circle-color': getStopFillColor(theme),
+        'circle-stroke-color': isDark ? colors.background : colors.text,
+        'circle-stroke-width': byZoom({ 9: 0.9, 14: 1.8 }),
+      },
+    })),
+    ...createOutageLayers(theme),
+    // MapLibre places the labels of later layers first, so terminals come last.
+    ...modes.map((mode) =>
+      createStationNameLayer(theme, {
+        id: `${mode}-station-names`,
+        filter: createFilter(mode, false),
+        minzoom: MIN_LABEL_ZOOM[mode],
+      }),
+    ),
+    ...modes.map((mode) =>
+      createStationNameLayer(theme, {
+        id: `${mode}-terminal-names`,
+        filter: createFilter(mode, true),
+        minzoom: MIN_TERMINAL_LABEL_ZOOM[mode],
+      }),
+    ),
+  ];
+}
+
+export function createBusStopLayers({ isVisible }, theme) {
+  return [
+    {
+      id: 'bus-stops',
+      type: 'circle',
+      minzoom: MIN_STOP_ZOOM.bus,
+      layout: toVisibility(isVisible),
+      paint: {
+        'circle-radius': byZoom({ 14: 2, 17: 5 }),
+        'circle-color': getStopFillColor(theme),
+        'circle-stroke-color': theme.colors.primary,
+        'circle-stroke-width': byZoom({ 14: 1.2, 17: 2.2 }),
+      },
+    },
+    createStopLabelLayer(theme, {
+      id: 'bus-stop-names',
+      minzoom: MIN_LABEL_ZOOM.bus,
+      layout: {
+        ...toVisibility(isVisible),
+        'text-font': toLiteral([MAP_FONTS.regular]),
+        'text-size': scaleLabel(11.5, theme),
+        'text-radial-offset': 0.8,
+        'text-padding': 6,
+      },
+    }),
+  ];
+}
+
+/** Returns the layers of the one stop that a map is about. */
+export function createSelectedStopLayers(theme) {
+  const { primary } = theme.colors;
+  return [
+    {
+      id: 'selected-stop-halo',
+      type: 'circle',
+      paint: { 'circle-radius': 18, 'circle-color': primary, 'circle-opacity': 0.22 },
+    },
+    {
+      id: 'selected-stop',
+      type: 'circle',
+      paint: {
+        'circle-radius': 6,
+        'circle-color': getStopFillColor(theme),
+        'circle-stroke-color': primary,
+        'circle-stroke-width': 4,
+      },
+    },
+    createStopLabelLayer(theme, {
+      id: 'selected-stop-name',
+      layout: { 'text-size': scaleLabel(14, theme), 'text-radial-offset': 1.35 },
+    }),
+  ];
+}
