@@ -1,16 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { getSubscriptionState, isEntitledToPremium } from '../../domain/entitlement.js';
-import { instantSchema } from '../schemas.js';
-
-/** The server's Entitlement without its customerCode, which is kept in secure storage. */
-export const entitlementSchema = z.object({
-  tier: z.enum(['free', 'premium']),
-  store: z.enum(['appStore', 'googlePlay']).nullable(),
-  willRenew: z.boolean(),
-  expiresAt: instantSchema.nullable(),
-  lastVerifiedAt: instantSchema.nullable(),
-});
+import { entitlementSchema, isEntitledToPremium } from '../../domain/entitlement.js';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -28,7 +17,6 @@ export const entitlementSlice = createSlice({
   selectors: {
     selectEntitlement: (entitlement) => entitlement,
     selectIsPremium: isEntitledToPremium,
-    selectSubscriptionState: getSubscriptionState,
   },
 });
 
@@ -40,5 +28,4 @@ export const persistedEntitlement = {
 
 export const { entitlementConfirmed } = entitlementSlice.actions;
 
-export const { selectEntitlement, selectIsPremium, selectSubscriptionState } =
-  entitlementSlice.selectors;
+export const { selectEntitlement, selectIsPremium } = entitlementSlice.selectors;
