@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '../../config/theme.js';
+import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { getReadableTextColor } from '../../utils/color.js';
+import AppText from './AppText.js';
+
+/** The shape tells the mode: a rounded slate box for a bus, a pill for the L, a square box for Metra. */
+const RouteBadge = ({ route, isSmall, style }) => {
+  const { colors } = useTheme();
+  const backgroundColor = route.mode === 'bus' ? colors.busBadge : route.color;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={getSpokenRouteName(route)}
+      style={[
+        styles.badge,
+        styles[route.mode],
+        isSmall && styles.small,
+        { backgroundColor },
+        style,
+      ]}
+    >
+      <AppText
+        variant={isSmall ? 'caption' : 'label'}
+        weight="bold"
+        style={{ color: getReadableTextColor(backgroundColor) }}
+      >
+        {route.shortName}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 42,
+    minHeight: 30,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
+  },
+  bus: { borderRadius: RADII.badge },
+  rail: { borderRadius: RADII.pill },
+  commuter: { minWidth: 54, borderRadius: 3 },
+  small: { minWidth: 30, minHeight: 22, paddingHorizontal: 6 },
+});
+
+export default RouteBadge;

@@ -1,0 +1,5 @@
+/** The route as a rider says it: "Red Line", "22 bus" or "Metra UP-N". */
+export function getSpokenRouteName(route) {
+  if (route.mode === 'rail') return route.longName;
+  return route.mode === 'bus' ? `${route.shortName} bus` : `Metra ${route.shortName}`;
+}
