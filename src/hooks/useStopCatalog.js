@@ -1,0 +1,4 @@
+import { getStopCatalog } from '../store/stopCatalog.js';
+import { useServices } from './useServices.js';
+
+export const useStopCatalog = () => getStopCatalog(useServices());

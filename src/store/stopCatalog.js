@@ -1,0 +1,7 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createStopCatalog } from '../domain/stopCatalog.js';
+
+/** Returns the catalog of services.bundledData, built on first use. */
+export const getStopCatalog = weakMapMemoize((services) =>
+  createStopCatalog(services.bundledData.loadStopList()),
+);
