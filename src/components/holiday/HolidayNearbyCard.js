@@ -1,0 +1,25 @@
+import { METERS_PER_MILE } from '../../config/constants.js';
+import { findNearbyHolidayVehicles, HOLIDAY_VEHICLE_NAMES } from '../../domain/holidayService.js';
+import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { useHolidayVehicles } from '../../hooks/useHolidayVehicles.js';
+import { useStopCatalog } from '../../hooks/useStopCatalog.js';
+import HolidayCard from './HolidayCard.js';
+
+/** Shows the nearest holiday vehicle within a mile of `point`, which stays on the device. */
+const HolidayNearbyCard = ({ point }) => {
+  const catalog = useStopCatalog();
+  const { vehicles } = useHolidayVehicles();
+  const [nearest] = point ? findNearbyHolidayVehicles(vehicles, point) : [];
+  if (!nearest) return null;
+
+  const { vehicle, distanceMeters } = nearest;
+  const miles = Math.max(distanceMeters / METERS_PER_MILE, 0.1).toFixed(1);
+  return (
+    <HolidayCard
+      title={`The ${HOLIDAY_VEHICLE_NAMES[vehicle.kind]} is close by`}
+      subtitle={`${miles} mi away on the ${getSpokenRouteName(catalog.getRoute(vehicle.routeId))}`}
+    />
+  );
+};
+
+export default HolidayNearbyCard;

@@ -1,0 +1,58 @@
+const createDay = (date, routeNames, startTime, endTime, hasSantaPhotos = false) => ({
+  date,
+  routeIds: routeNames.split(' ').map((name) => `cta:${name}`),
+  startTime,
+  endTime,
+  hasSantaPhotos,
+});
+
+/**
+ * The newest published season, in Chicago time. Train times are the first and last departures,
+ * and bus times are approximate. Replace it each November, when CTA publishes the next one.
+ */
+export const HOLIDAY_SCHEDULE = {
+  year: 2026,
+  train: [
+    createDay('2026-11-27', 'Org G', '15:00', '17:17'),
+    createDay('2026-11-28', 'G', '14:32', '17:30', true),
+    createDay('2026-12-01', 'G Org', '15:50', '19:55'),
+    createDay('2026-12-02', 'Org Brn', '15:08', '16:41'),
+    createDay('2026-12-03', 'Org Brn', '15:53', '17:28'),
+    createDay('2026-12-04', 'Org Brn', '15:08', '16:41'),
+    createDay('2026-12-05', 'Org Brn', '13:13', '17:50', true),
+    createDay('2026-12-08', 'Pink', '14:46', '16:38'),
+    createDay('2026-12-09', 'Pink', '15:06', '17:15'),
+    createDay('2026-12-10', 'Blue', '15:17', '16:56'),
+    createDay('2026-12-11', 'Blue', '16:17', '17:56'),
+    createDay('2026-12-12', 'Pink Blue', '14:08', '15:56', true),
+    createDay('2026-12-15', 'Red', '14:43', '16:19'),
+    createDay('2026-12-16', 'P', '15:15', '18:00'),
+    createDay('2026-12-17', 'Red', '15:13', '16:46'),
+    createDay('2026-12-18', 'P', '15:45', '18:20'),
+    createDay('2026-12-19', 'Red P', '12:36', '18:21', true),
+    createDay('2026-12-22', 'Y', '15:08', '19:16'),
+  ],
+  bus: [
+    createDay('2026-11-24', '56', '11:45', '17:00'),
+    createDay('2026-11-25', '56', '11:55', '16:00', true),
+    createDay('2026-11-27', '22', '12:45', '20:00'),
+    createDay('2026-11-28', '22 97', '12:30', '19:00', true),
+    createDay('2026-11-29', '91 81', '11:50', '18:40', true),
+    createDay('2026-12-01', '74', '12:15', '19:00'),
+    createDay('2026-12-02', '53', '11:30', '18:45'),
+    createDay('2026-12-03', '20', '11:40', '19:20', true),
+    createDay('2026-12-04', '126', '12:30', '19:05', true),
+    createDay('2026-12-05', '12', '12:30', '18:00', true),
+    createDay('2026-12-08', '62', '12:15', '18:00', true),
+    createDay('2026-12-09', '49 X49', '11:20', '18:00', true),
+    createDay('2026-12-10', '79', '12:10', '18:00'),
+    createDay('2026-12-11', '3', '12:45', '19:00'),
+    createDay('2026-12-12', '4', '11:25', '17:45', true),
+    createDay('2026-12-15', '28', '12:45', '19:30', true),
+    createDay('2026-12-16', 'J14', '11:50', '19:30'),
+    createDay('2026-12-17', '6', '10:10', '16:30'),
+    createDay('2026-12-18', '29', '15:15', '18:30'),
+    createDay('2026-12-19', '29', '12:20', '19:30', true),
+    createDay('2026-12-21', '34', '11:20', '18:30', true),
+  ],
+};

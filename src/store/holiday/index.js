@@ -1,0 +1,5 @@
+import { holidaySlice } from './holidaySlice.js';
+
+export const slices = [holidaySlice];
+
+export const persistedSlices = [];
