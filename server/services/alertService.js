@@ -1,0 +1,60 @@
+import { createAlertFeed } from '../feeds/alerts/alertFeed.js';
+import { ctaAlerts } from '../feeds/alerts/ctaAlerts.js';
+import { mergeDuplicates } from '../feeds/alerts/mergeDuplicates.js';
+import { metraAlerts } from '../feeds/alerts/metraAlerts.js';
+
+const SOURCES = [ctaAlerts, metraAlerts];
+
+/** Metra's feed fails often for one poll, which is no reason to warn riders. */
+const STALE_FAILURE_COUNT = 2;
+
+const toIsoTime = (epochMs) => (epochMs === null ? null : new Date(epochMs).toISOString());
+
+const toAlertRecord = ({ startsAt, endsAt, summary, ...fields }) => ({
+  ...fields,
+  activeFrom: toIsoTime(startsAt),
+  activeTo: toIsoTime(endsAt),
+});
+
+function getFeedStatus(feed) {
+  if (!feed) return 'unconfigured';
+  const { fetchedAt, failureCount } = feed.getState();
+  if (fetchedAt === null) return 'unavailable';
+  return failureCount < STALE_FAILURE_COUNT ? 'live' : 'stale';
+}
+
+function getFeedHealth(feed) {
+  const { fetchedAt = null, lastError = null } = feed?.getState() ?? {};
+  return { status: getFeedStatus(feed), updatedAt: toIsoTime(fetchedAt), lastError };
+}
+
+/** Serves both agencies' alerts. */
+export function createAlertService(context) {
+  const feedEntries = SOURCES.map((source) => [
+    source.agencyId,
+    createAlertFeed({ ...context, source }),
+  ]);
+  const feeds = feedEntries.flatMap(([, feed]) => feed ?? []);
+  const mapAgencies = (getValue) =>
+    Object.fromEntries(feedEntries.map(([agencyId, feed]) => [agencyId, getValue(feed)]));
+
+  /** Returns the alerts in effect, newest first. */
+  function getAlerts() {
+    const now = context.clock.now();
+    const isActive = ({ startsAt, endsAt }) => startsAt <= now && (endsAt === null || now < endsAt);
+    return feeds
+      .flatMap((feed) => mergeDuplicates(feed.getAlerts().filter(isActive)))
+      .sort((a, b) => b.startsAt - a.startsAt)
+      .map(toAlertRecord);
+  }
+
+  return {
+    start: () => Promise.all(feeds.map((feed) => feed.start())),
+    stop: () => Promise.all(feeds.map((feed) => feed.stop())),
+    poll: () => Promise.all(feeds.map((feed) => feed.poll())),
+    getAlerts,
+    /** For each agency: "live", "stale" (failing), "unavailable" (never read) or "unconfigured". */
+    getFeedStatuses: () => mapAgencies(getFeedStatus),
+    getHealth: () => mapAgencies(getFeedHealth),
+  };
+}
