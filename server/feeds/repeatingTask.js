@@ -10,12 +10,12 @@ export function createRepeatingTask(run) {
 
   async function runAndSchedule() {
     clearTimeout(timer);
+    if (controller.signal.aborted) return;
     const delayMs = await run(controller.signal);
-    if (isStarted && !controller.signal.aborted) timer = setTimeout(runNow, delayMs);
+    if (isStarted && !controller.signal.aborted) timer = setTimeout(runOrJoin, delayMs);
   }
 
-  /** Starts a run, or joins the one in progress. */
-  function runNow() {
+  function runOrJoin() {
     currentRun ??= runAndSchedule().finally(() => {
       currentRun = null;
     });
@@ -23,10 +23,14 @@ export function createRepeatingTask(run) {
   }
 
   return {
-    runNow,
+    /** Resolves after a run that began after this call. */
+    async runNow() {
+      await currentRun;
+      await runOrJoin();
+    },
     start() {
       isStarted = true;
-      return runNow();
+      return runOrJoin();
     },
     async stop() {
       controller.abort();

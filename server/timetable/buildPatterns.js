@@ -1,3 +1,4 @@
+import { appendToGroup } from './groups.js';
 import { cleanName } from './names.js';
 import { NO_DROP_OFF, NO_PICKUP, NO_TIME } from './parseStopTimes.js';
 
@@ -108,8 +109,7 @@ export function buildPatterns({ table, trips, stops, routes }) {
     if (rows.length < 2) return;
     interpolateTimes(table.times, rows, trip);
     const key = getPatternKey(trip, rows, table);
-    if (!membersByKey.has(key)) membersByKey.set(key, []);
-    membersByKey.get(key).push({ trip, rows });
+    appendToGroup(membersByKey, key, { trip, rows });
   });
 
   const stopsById = new Map(stops.map((stop) => [stop.id, stop]));

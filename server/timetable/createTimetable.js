@@ -1,16 +1,11 @@
+import { appendToGroup } from './groups.js';
 import { LOCATION_TYPE } from './parseTables.js';
 import { getActiveServiceIds } from './serviceCalendar.js';
 import { DAY_MS, getServiceDayStart, SECOND_MS, toDate, toDayNumber } from './serviceDates.js';
-import { createServiceDay } from './serviceDay.js';
+import { createServiceDay, parseTripId } from './serviceDay.js';
 
 /** Requests reach from two days back to ten days ahead. */
 const MAX_CACHED_DAY_COUNT = 16;
-
-function append(map, key, value) {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
-}
 
 function indexPatterns(patterns) {
   const patternsByRouteId = new Map();
@@ -21,8 +16,8 @@ function indexPatterns(patterns) {
     .map((pattern) => ({ pattern, key: pattern.gtfsStopIds.join() }))
     .sort((a, b) => (a.key > b.key) - (a.key < b.key));
   for (const { pattern } of sortedPatterns) {
-    append(patternsByRouteId, pattern.route.id, pattern);
-    for (const stopId of new Set(pattern.stopIds)) append(patternsByStopId, stopId, pattern);
+    appendToGroup(patternsByRouteId, pattern.route.id, pattern);
+    for (const stopId of new Set(pattern.stopIds)) appendToGroup(patternsByStopId, stopId, pattern);
     for (const gtfsTripId of pattern.gtfsTripIds) patternsByGtfsTripId.set(gtfsTripId, pattern);
   }
   return { patternsByRouteId, patternsByStopId, patternsByGtfsTripId };
@@ -34,7 +29,10 @@ function createBoardingGroups(stopId, patterns) {
   for (const pattern of patterns) {
     pattern.stopIds.forEach((patternStopId, position) => {
       if (patternStopId !== stopId || !pattern.canBoard[position]) return;
-      append(groups, `${pattern.route.id}|${pattern.headsigns[position]}`, { pattern, position });
+      appendToGroup(groups, `${pattern.route.id}|${pattern.headsigns[position]}`, {
+        pattern,
+        position,
+      });
     });
   }
   return [...groups.values()];
@@ -75,6 +73,12 @@ export function createTimetable(data) {
     return days;
   }
 
+  /** Returns the trip instance that an API trip id names, or null. */
+  function getInstance(tripId) {
+    const { dayNumber, routeId } = parseTripId(tripId);
+    return dayNumber === null ? null : getServiceDay(dayNumber).getInstance(routeId, tripId);
+  }
+
   /** Whether the API answers for a stop: entrances and L platforms stay inside the server. */
   function isPublicStop(stopId) {
     if (patternsByStopId.has(stopId)) return true;
@@ -110,8 +114,10 @@ export function createTimetable(data) {
     stops,
     routes,
     patterns,
+    calendar,
     stopTimeCount: data.stopTimeCount,
     skippedRowCount: data.skippedRowCount,
+    startsAt: getServiceDayStart(toDate(calendar.firstDay)),
     firstDate: toDate(calendar.firstDay),
     lastDate: toDate(calendar.lastDay),
     expiresAt:
@@ -125,6 +131,7 @@ export function createTimetable(data) {
     getBoardingGroups,
     getServiceDay,
     getServiceDays,
+    getInstance,
     getShape,
   };
 }

@@ -13,6 +13,8 @@ function assertSize(description, byteCount, maxByteCount) {
   }
 }
 
+export const assertZipSize = (byteCount) => assertSize('The GTFS zip', byteCount, MAX_ZIP_BYTES);
+
 async function listEntries(zipFile) {
   const entries = new Map();
   let unpackedBytes = 0;
@@ -58,7 +60,7 @@ function createArchive(zipFile, entries) {
 
 /** Opens a GTFS zip, resolves to `readArchive(archive)` and closes the file. */
 export async function withGtfsArchive(zipPath, readArchive) {
-  assertSize('The GTFS zip', (await stat(zipPath)).size, MAX_ZIP_BYTES);
+  assertZipSize((await stat(zipPath)).size);
   const zipFile = await yauzl.openPromise(zipPath, { autoClose: false }).catch((error) => {
     throw new Error(`The GTFS file is not a complete zip: ${error.message}`);
   });

@@ -5,7 +5,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const TIME_ZONE = 'America/Chicago';
+export const TIME_ZONE = 'America/Chicago';
 
 // A date is 'YYYY-MM-DD' outside this directory and a day number (days since 1970-01-01) inside.
 export const toDayNumber = (date) => Date.parse(date) / DAY_MS;

@@ -1,6 +1,6 @@
 import { getTrainNumber } from './metraTrains.js';
 import { getActiveServiceIds } from './serviceCalendar.js';
-import { getServiceDayStart, SECOND_MS, toDate } from './serviceDates.js';
+import { getServiceDayStart, parseGtfsDate, SECOND_MS, toDate } from './serviceDates.js';
 
 /** Returns a trip instance's scheduled time at a stop position, in epoch milliseconds. */
 export function getScheduledTime({ pattern, column, dayStart }, position) {
@@ -15,9 +15,15 @@ export function formatTripId({ agencyId, date, gtfsRouteId, key }) {
   return [agencyId, date.replaceAll('-', ''), gtfsRouteId, key].join(':');
 }
 
+/** Returns a trip id's route and service date; `dayNumber` is null when the id is malformed. */
+export function parseTripId(tripId) {
+  const [agencyId, gtfsDate = '', gtfsRouteId] = tripId.split(':');
+  return { dayNumber: parseGtfsDate(gtfsDate), routeId: `${agencyId}:${gtfsRouteId}` };
+}
+
 /**
  * The trips of one service date. A trip instance is one trip on one date:
- * `{ id, pattern, column, dayStart, trainNumber }`. Each route's are built on first use.
+ * `{ id, pattern, column, dayStart, trainNumber, isAdded }`. Each route's are built on first use.
  */
 export function createServiceDay({ agencyId, calendar, patternsByRouteId }, dayNumber) {
   const date = toDate(dayNumber);
@@ -34,7 +40,7 @@ export function createServiceDay({ agencyId, calendar, patternsByRouteId }, dayN
     let id = baseId;
     for (let ordinal = 2; instancesById.has(id); ordinal += 1) id = `${baseId}:${ordinal}`;
 
-    const instance = { id, pattern, column, dayStart: startsAt, trainNumber };
+    const instance = { id, pattern, column, dayStart: startsAt, trainNumber, isAdded: false };
     instancesById.set(id, instance);
     return instance;
   }

@@ -35,3 +35,9 @@ export function getStopTimes({ pattern, column }) {
     canAlight: pattern.canAlight[position],
   }));
 }
+
+/** Returns the API trip id of a trip on a service date, or null if it does not run then. */
+export function getTripId(timetable, { pattern, column }, date) {
+  const instances = timetable.getServiceDay(toDayNumber(date)).getInstances(pattern);
+  return instances.find((instance) => instance.column === column)?.id ?? null;
+}

@@ -1,0 +1,109 @@
+import { describeError } from '../feeds/fetchUpstream.js';
+import { createRepeatingTask } from '../feeds/repeatingTask.js';
+import { fetchGtfsZip } from './fetchGtfsZip.js';
+import { importTimetableInWorker } from './importTimetable.js';
+import { getChicagoDate, MINUTE_MS } from './serviceDates.js';
+import { createTimetableCache } from './timetableCache.js';
+
+const RETRY_DELAY_MS = MINUTE_MS;
+const MIN_REQUESTED_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Whether a timetable's service period includes an instant. */
+export const isTimetableCurrent = (timetable, now) =>
+  Boolean(timetable) && timetable.startsAt <= now && now < timetable.expiresAt;
+
+/** Holds one agency's timetable, and replaces it whole when the source has a valid new version. */
+export function createAgencyTimetable({ agencyId, source, config, clock, logger }) {
+  const cache = createTimetableCache({ cacheDirectory: config.cacheDirectory, agencyId, source });
+  const shutdown = new AbortController();
+  let current = null;
+  /** A version that had no service on `date`. It is tried again on the next date. */
+  let deferred = null;
+  let checkedAt = 0;
+  let lastError = null;
+  let failureCount = 0;
+
+  const importZip = (zipPath) =>
+    importTimetableInWorker({ agencyId, zipPath, signal: shutdown.signal });
+
+  function install(timetable, version) {
+    current = { timetable, version };
+    const { lastDate, stopTimeCount, skippedRowCount } = timetable;
+    logger.info({ agencyId, lastDate, stopTimeCount, skippedRowCount }, 'Timetable loaded');
+  }
+
+  function reportError(error) {
+    lastError = describeError(error);
+    if (!shutdown.signal.aborted)
+      logger.warn({ agencyId, reason: lastError }, 'Timetable rejected');
+  }
+
+  async function loadCachedZip() {
+    const version = await cache.readVersion();
+    if (version) install(await importZip(cache.zipPath), version);
+  }
+
+  async function loadSourceZip(outputPath, signal) {
+    const date = getChicagoDate(clock.now());
+    const previous = deferred?.date === date ? deferred.version : current?.version;
+    const version = await fetchGtfsZip({ source, outputPath, previous, signal });
+    if (version === null || version.hash === previous?.hash) {
+      if (version) Object.assign(previous, version);
+      return;
+    }
+
+    const timetable = await importZip(outputPath);
+    if (current?.timetable.hasServiceOn(date) && !timetable.hasServiceOn(date)) {
+      deferred = { version, date };
+      throw new Error(`The new version has no service on ${date}`);
+    }
+    deferred = null;
+    install(timetable, version);
+    await cache.save(outputPath, version);
+  }
+
+  const task = createRepeatingTask(async (signal) => {
+    checkedAt = clock.now();
+    try {
+      await cache.withTemporaryPath((outputPath) => loadSourceZip(outputPath, signal));
+      lastError = null;
+      failureCount = 0;
+      return config.timetableRefreshMs;
+    } catch (error) {
+      reportError(error);
+      failureCount += 1;
+      return Math.min(RETRY_DELAY_MS * 2 ** (failureCount - 1), config.timetableRefreshMs);
+    }
+  });
+
+  return {
+    /** Resolves when the first import has ended. A current cached zip does not wait for the source. */
+    async start() {
+      await loadCachedZip().catch(reportError);
+      const firstCheck = task.start();
+      if (!isTimetableCurrent(current?.timetable, clock.now())) await firstCheck;
+    },
+
+    async stop() {
+      shutdown.abort();
+      await task.stop();
+    },
+
+    refresh: task.runNow,
+
+    requestRefresh() {
+      if (clock.now() - checkedAt >= MIN_REQUESTED_REFRESH_INTERVAL_MS) task.start();
+    },
+
+    getTimetable: () => current?.timetable ?? null,
+
+    getHealth() {
+      if (!current) return { status: 'missing', lastDate: null, lastError };
+      const { timetable } = current;
+      const now = clock.now();
+      const outOfPeriodStatus = now < timetable.startsAt ? 'future' : 'expired';
+      const status = isTimetableCurrent(timetable, now) ? 'current' : outOfPeriodStatus;
+      return { status, lastDate: timetable.lastDate, lastError };
+    },
+  };
+}
