@@ -1,0 +1,19 @@
+import { Fragment } from 'react';
+import AppText from '../common/AppText.js';
+
+/** The notes of getRowNotes on one wrapping line. */
+const RowNotes = ({ notes }) =>
+  notes.length > 0 && (
+    <AppText variant="secondary" color="secondaryText">
+      {notes.map(({ text, color }, index) => (
+        <Fragment key={text}>
+          {index > 0 && ' · '}
+          <AppText color={color} weight={color && 'semibold'}>
+            {text}
+          </AppText>
+        </Fragment>
+      ))}
+    </AppText>
+  );
+
+export default RowNotes;

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { MINUTE_MS } from '../../config/constants.js';
+import { api, sendMutation } from '../api.js';
+import { instantSchema } from '../schemas.js';
+import {
+  downloadProgressed,
+  scheduleActionFailed,
+  scheduleRead,
+  scheduleRemoved,
+  scheduleSaved,
+  selectOfflineSchedule,
+} from './offlineScheduleSlice.js';
+
+const FILE_NAME = 'offline-schedule.json';
+const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+
+const serviceSchema = z.object({
+  routeId: z.string(),
+  headsign: z.string(),
+  times: z.array(z.number()),
+});
+
+const scheduleSchema = z.object({
+  version: z.string(),
+  validThrough: instantSchema,
+  patterns: z.array(z.record(z.string(), z.array(serviceSchema))).min(1),
+  dates: z.array(z.object({ startsAt: instantSchema, patternIndexes: z.array(z.int()) })).min(1),
+});
+
+// A mutation, so that the query cache holds no copy of the schedule.
+const { downloadSchedule } = api.injectEndpoints({
+  endpoints: (build) => ({
+    downloadSchedule: build.mutation({
+      query: (onDownloadProgress) => ({
+        url: '/v1/offline-schedule',
+        requiresPremium: true,
+        timeout: DOWNLOAD_TIMEOUT_MS,
+        onDownloadProgress,
+      }),
+      responseSchema: scheduleSchema,
+    }),
+  }),
+}).endpoints;
+
+function getDownloadFailure({ kind, status }) {
+  if (kind === 'network') return 'network';
+  return status === 401 || status === 403 ? 'premium' : 'server';
+}
+
+const saveSchedule = (schedule) => async (dispatch, _getState, services) => {
+  try {
+    const sizeBytes = await services.files.replaceText(FILE_NAME, JSON.stringify(schedule));
+    dispatch(
+      scheduleSaved({ version: schedule.version, validThrough: schedule.validThrough, sizeBytes }),
+    );
+  } catch {
+    dispatch(scheduleActionFailed('storage'));
+  }
+};
+
+/** Thunk: replaces the stored schedule with the server's. After a failure the stored one is intact. */
+export const downloadOfflineSchedule = () => async (dispatch, getState) => {
+  const isDownloading = () => selectOfflineSchedule(getState()).progress !== null;
+  if (isDownloading()) return;
+  // Axios throttles progress events, so the last one can follow the response.
+  const handleProgress = ({ loaded, total }) =>
+    isDownloading() &&
+    dispatch(downloadProgressed({ receivedBytes: loaded, totalBytes: total ?? null }));
+
+  dispatch(downloadProgressed({ receivedBytes: 0, totalBytes: null }));
+  try {
+    await dispatch(saveSchedule(await dispatch(sendMutation(downloadSchedule, handleProgress))));
+  } catch (error) {
+    dispatch(scheduleActionFailed(getDownloadFailure(error)));
+  }
+};
+
+/** Thunk: loads the stored schedule into the state. A missing or damaged file is forgotten. */
+export const readOfflineSchedule = () => async (dispatch, _getState, services) => {
+  try {
+    dispatch(
+      scheduleRead(scheduleSchema.parse(JSON.parse(await services.files.readText(FILE_NAME)))),
+    );
+  } catch {
+    dispatch(scheduleRemoved());
+    dispatch(scheduleActionFailed('damaged'));
+  }
+};
+
+export const removeOfflineSchedule = () => async (dispatch, _getState, services) => {
+  await services.files.remove(FILE_NAME);
+  dispatch(scheduleRemoved());
+};
