@@ -17,7 +17,7 @@ const privateKeySchema = z.string().transform((pem, context) => {
 export const premiumEnvShape = {
   DATABASE_URL: z.string().optional(),
   RECOVERY_CODE_SECRET: z.string().min(32).optional(),
-  APP_ID: z.string().default('com.catch312.app'),
+  APP_ID: z.string().default('app.catch312'),
   PREMIUM_PRODUCT_ID: z.string().default('premium_monthly'),
   APP_STORE_ISSUER_ID: z.string().optional(),
   APP_STORE_KEY_ID: z.string().optional(),

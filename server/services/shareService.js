@@ -11,24 +11,26 @@ const findAlightStopTime = (trip, { alightStopId, alightSequence }) =>
     ({ stopId, sequence }) => stopId === alightStopId && sequence === alightSequence,
   );
 
+const getArrivalDeadline = ({ predictedAt, scheduledAt }) =>
+  Date.parse(predictedAt ?? scheduledAt) + UNTRACKED_TRIP_MARGIN_MS;
+
 /** A share is a trip and an alighting stop under a read-only code. It lasts until the trip ends. */
 export function createShareService({ repository, tripService, attemptLimiter, clock }) {
-  /** Returns when the rider's trip ends, in epoch ms: now, once the live feed shows the arrival. */
-  function getTripEndTime(trip, stopTime) {
-    if (stopTime.passed && trip.updatedAt !== null) return clock.now();
-    return Date.parse(stopTime.predictedAt ?? stopTime.scheduledAt) + UNTRACKED_TRIP_MARGIN_MS;
-  }
-
-  /** Falls back to the stored expiry while no timetable has the trip, as during start-up. */
+  /**
+   * Returns now, once the live feed shows the arrival. Otherwise the stored expiry only moves later,
+   * so it survives the loss of a prediction, or of the timetable during start-up.
+   */
   function getExpiryTime(share) {
+    const storedExpiryTime = share.expiresAt.getTime();
     try {
       const trip = tripService.findTrip(share.tripId);
       const stopTime = trip && findAlightStopTime(trip, share);
-      if (stopTime) return getTripEndTime(trip, stopTime);
+      if (stopTime?.passed) return clock.now();
+      if (stopTime) return Math.max(storedExpiryTime, getArrivalDeadline(stopTime));
     } catch (error) {
       if (error.code !== 'timetable_unavailable') throw error;
     }
-    return share.expiresAt.getTime();
+    return storedExpiryTime;
   }
 
   async function createShare(share) {
@@ -38,8 +40,8 @@ export function createShareService({ repository, tripService, attemptLimiter, cl
       const message = `The trip has no stop ${share.alightStopId} at sequence ${share.alightSequence}`;
       throw new HttpError(400, 'stop_not_on_trip', message);
     }
-    const expiresAt = new Date(getTripEndTime(trip, stopTime));
-    if (expiresAt <= clock.now()) {
+    const expiresAt = new Date(getArrivalDeadline(stopTime));
+    if (stopTime.passed || expiresAt <= clock.now()) {
       throw new HttpError(409, 'trip_ended', 'The trip has passed the alighting stop');
     }
 
@@ -81,7 +83,7 @@ export function createShareService({ repository, tripService, attemptLimiter, cl
       const expiryTime = getExpiryTime(share);
       if (expiryTime <= clock.now()) {
         await repository.deleteShare(share.codeHash);
-      } else if (Math.abs(expiryTime - share.expiresAt) >= MINUTE_MS) {
+      } else if (expiryTime - share.expiresAt >= MINUTE_MS) {
         await repository.updateExpiry(share.codeHash, new Date(expiryTime));
       }
     }

@@ -20,7 +20,6 @@ async function countSharesAfterCleanup() {
 }
 
 function reportLiveArrival() {
-  context.tripService.trip.updatedAt = new Date(context.clock.now()).toISOString();
   context.tripService.alightStopTime.passed = true;
 }
 
@@ -106,6 +105,16 @@ test('the share of a delayed trip outlasts its first expiry', async () => {
   context.tripService.alightStopTime.predictedAt = new Date(
     START_TIME + 70 * MINUTE_MS,
   ).toISOString();
+  context.clock.advance(60 * MINUTE_MS);
+
+  expect(await countSharesAfterCleanup()).toBe(1);
+});
+
+test('the share of a delayed trip survives the loss of its prediction', async () => {
+  const { alightStopTime } = context.tripService;
+  alightStopTime.predictedAt = new Date(START_TIME + 70 * MINUTE_MS).toISOString();
+  await context.replica.services.deleteExpiredRows();
+  alightStopTime.predictedAt = null;
   context.clock.advance(60 * MINUTE_MS);
 
   expect(await countSharesAfterCleanup()).toBe(1);

@@ -1,4 +1,7 @@
+import { favoriteAdded } from '../alerts/favoritesSlice.js';
 import { appForegrounded, screenViewed } from '../appSlice.js';
+import { shareCreated } from '../trip/shareSlice.js';
+import { tripStarted } from '../trip/tripSlice.js';
 import { subscriptionRestored, subscriptionStarted } from './billingThunks.js';
 
 const matchScreen = (routeName) => (action) =>
@@ -19,6 +22,9 @@ export const TELEMETRY_EVENTS = {
   alarms_viewed: matchScreen('Alarms'),
   shared_trip_viewed: matchScreen('SharedTrip'),
   premium_viewed: matchScreen('Premium'),
+  trip_started: tripStarted.match,
+  trip_shared: shareCreated.match,
+  favorite_added: favoriteAdded.match,
   subscription_started: subscriptionStarted.match,
   subscription_restored: subscriptionRestored.match,
 };

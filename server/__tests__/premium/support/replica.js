@@ -61,8 +61,8 @@ function createTripService() {
     predictedAt: null,
     passed: false,
   };
-  const trip = { stopTimes: [alightStopTime], updatedAt: null };
-  return { trip, alightStopTime, findTrip: () => trip, getStopTimes: () => trip };
+  const trip = { stopTimes: [alightStopTime] };
+  return { alightStopTime, findTrip: () => trip, getStopTimes: () => trip };
 }
 
 /** Returns what replicas have in common, and `startReplica`, which builds one on it. */
