@@ -8,8 +8,10 @@ import Footnote from '../components/common/Footnote.js';
 import ListRow from '../components/common/ListRow.js';
 import Screen from '../components/common/Screen.js';
 import SectionLabel from '../components/common/SectionLabel.js';
+import OfflineScheduleRow from '../components/settings/OfflineScheduleRow.js';
 import PremiumBanner from '../components/settings/PremiumBanner.js';
 import TelemetrySwitch from '../components/settings/TelemetrySwitch.js';
+import WalkingSettings from '../components/settings/WalkingSettings.js';
 import { useServices } from '../hooks/useServices.js';
 
 const SettingsScreen = ({ navigation }) => {
@@ -18,6 +20,9 @@ const SettingsScreen = ({ navigation }) => {
   return (
     <Screen isTab title="Settings">
       <PremiumBanner />
+
+      <SectionLabel>Walking</SectionLabel>
+      <WalkingSettings />
 
       <SectionLabel>Your rides</SectionLabel>
       <Card isList>
@@ -33,6 +38,7 @@ const SettingsScreen = ({ navigation }) => {
           subtitle="How to add one to your home screen"
           onPress={() => navigation.navigate('WidgetHelp')}
         />
+        <OfflineScheduleRow />
         <ListRow
           icon={Users}
           title="Follow a shared trip"

@@ -1,3 +1,4 @@
+import { alarmSaved } from '../alarms/alarmsSlice.js';
 import { favoriteAdded } from '../alerts/favoritesSlice.js';
 import { appForegrounded, screenViewed } from '../appSlice.js';
 import { shareCreated } from '../trip/shareSlice.js';
@@ -25,6 +26,7 @@ export const TELEMETRY_EVENTS = {
   trip_started: tripStarted.match,
   trip_shared: shareCreated.match,
   favorite_added: favoriteAdded.match,
+  alarm_saved: alarmSaved.match,
   subscription_started: subscriptionStarted.match,
   subscription_restored: subscriptionRestored.match,
 };
