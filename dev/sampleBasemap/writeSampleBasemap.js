@@ -2,6 +2,7 @@ import { createTileEncoder, listTiles } from '../../scripts/basemap/tileGrid.js'
 import { writeArchive } from '../../scripts/basemap/writeArchive.js';
 import { groupRuns } from '../../scripts/systemMap/plane.js';
 import { MAP_BOUNDS, MIN_ZOOM } from '../../src/config/map.js';
+import { createFeature } from '../../src/domain/map/features.js';
 import { PARKS } from './parks.js';
 import { NEIGHBORHOODS, TOWNS } from './places.js';
 import { AVENUES, HIGHWAYS } from './roads.js';
@@ -11,14 +12,9 @@ import { LAKE_SHORE, RIVERS } from './water.js';
 /** The data build clips the higher zooms from these tiles, which are exact to two meters. */
 const MAX_TILE_ZOOM = 12;
 const NEIGHBORHOOD_ZOOM = 11;
+const RIVER_HALF_WIDTH = { lat: 0.00034, lon: 0.00046 };
 
 const toCoordinates = (path) => path.map(([lat, lon]) => [lon, lat]);
-
-const createFeature = (type, coordinates, properties) => ({
-  type: 'Feature',
-  geometry: { type, coordinates },
-  properties,
-});
 
 const createPolygon = (outline, kind) =>
   createFeature('Polygon', [toCoordinates([...outline, outline[0]])], { kind });
@@ -27,6 +23,21 @@ const createLines = (pathsByName, kind) =>
   Object.entries(pathsByName).map(([name, path]) =>
     createFeature('LineString', toCoordinates(path), { kind, name }),
   );
+
+/** Outlines a river's course with two banks. */
+function createRiver(path) {
+  const traceBank = (points) =>
+    points.map(([lat, lon], index) => {
+      const previous = points[index - 1] ?? points[index];
+      const next = points[index + 1] ?? points[index];
+      const angle = Math.atan2(next[0] - previous[0], next[1] - previous[1]);
+      return [
+        lat + Math.cos(angle) * RIVER_HALF_WIDTH.lat,
+        lon - Math.sin(angle) * RIVER_HALF_WIDTH.lon,
+      ];
+    });
+  return createPolygon([...traceBank(path), ...traceBank(path.toReversed())], 'water');
+}
 
 const createPlaces = (placesByName, kind) =>
   Object.entries(placesByName).map(([name, [lat, lon, zoom = NEIGHBORHOOD_ZOOM]]) =>
@@ -61,7 +72,7 @@ export async function writeSampleBasemap(outputPath) {
   const encodeTile = createTileEncoder(
     {
       landuse: Object.values(PARKS).map((outline) => createPolygon(outline, 'park')),
-      water: [createPolygon(LAKE_SHORE, 'lake'), ...createLines(RIVERS, 'river')],
+      water: [createPolygon(LAKE_SHORE, 'lake'), ...Object.values(RIVERS).map(createRiver)],
       roads: [
         ...listGridStreets().map(createStreet),
         ...createLines(AVENUES, 'major_road'),

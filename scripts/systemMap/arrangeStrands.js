@@ -76,10 +76,11 @@ function alignSamples({ samples, bundles }) {
   });
   const shiftsX = smooth(shifts.map(({ x }) => x));
   const shiftsY = smooth(shifts.map(({ y }) => y));
-  return samples.map(({ x, y }, position) => ({
+  return samples.map(({ x, y, dx, dy }, position) => ({
     x: x + shiftsX[position],
     y: y + shiftsY[position],
     strandCount: bundles[position].strandCount,
+    isEastWest: Math.abs(dx) > 2 * Math.abs(dy),
   }));
 }
 

@@ -1,5 +1,5 @@
 import { arrangeStrands } from './arrangeStrands.js';
-import { orderStations } from './orderStations.js';
+import { findTerminals, orderStations } from './orderStations.js';
 import { getDistance, toCoordinate, toPlane, toSimplifiedCoordinates } from './plane.js';
 import { traceRoute } from './traceRoute.js';
 
@@ -27,12 +27,14 @@ function buildRailLines(timetable, mode) {
   const stations = {};
   const lines = routes.map((route, lineIndex) => {
     const strands = strandsByLine[lineIndex];
-    const stationIds = orderStations(timetable.getRoutePatterns(route.id));
+    const patterns = timetable.getRoutePatterns(route.id);
+    const stationIds = orderStations(patterns);
     const points = strands.flatMap((strand) => strand.points);
     for (const id of stationIds) stations[id] ??= snapStation(timetable.getStop(id), points);
     return {
       routeId: route.id,
       stationIds,
+      terminalIds: findTerminals(patterns),
       strands: strands.map((strand) => ({
         offset: strand.offset,
         coordinates: toSimplifiedCoordinates(strand.points, TOLERANCE_METERS[mode]),
@@ -42,14 +44,15 @@ function buildRailLines(timetable, mode) {
   return { lines, stations };
 }
 
-/** Puts a station on its line, and gives the number of strands that its marker spans. */
+/** Puts a station on its line, and describes the track there for its marker and its label. */
 function snapStation(stop, linePoints) {
-  const position = { ...toPlane(stop), strandCount: 1 };
+  const position = { ...toPlane(stop), strandCount: 1, isEastWest: false };
   const nearest = linePoints.reduce((best, point) =>
     getDistance(position, point) < getDistance(position, best) ? point : best,
   );
   const point = getDistance(position, nearest) <= MAX_SNAP_METERS ? nearest : position;
-  return { coordinate: toCoordinate(point), strandCount: point.strandCount };
+  const { strandCount, isEastWest } = point;
+  return { coordinate: toCoordinate(point), strandCount, isEastWest };
 }
 
 function buildBusLines(timetable) {

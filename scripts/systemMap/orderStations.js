@@ -17,6 +17,13 @@ function mergePattern(ordered, stopIds) {
   return [...merged, ...newIds];
 }
 
+/** Returns the stations where a line ends: no train of the line calls there and continues. */
+export function findTerminals(patterns) {
+  const throughIds = new Set(patterns.flatMap(({ stopIds }) => stopIds.slice(1, -1)));
+  const endIds = new Set(patterns.flatMap(({ stopIds }) => [stopIds[0], stopIds.at(-1)]));
+  return [...endIds].filter((stopId) => !throughIds.has(stopId));
+}
+
 /** Returns a line's station ids once each, in travel order, with each branch kept together. */
 export function orderStations(patterns) {
   return patterns

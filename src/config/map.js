@@ -18,3 +18,9 @@ export const DOWNTOWN = { lat: 41.882, lon: -87.6278 };
 /** Which modes' lines a map draws. */
 export const ALL_MODES = { rail: true, commuter: true, bus: true };
 export const RAIL_MODES = { ...ALL_MODES, bus: false };
+
+/** The first view of a map with nothing else to show: the Loop and the neighborhoods around it. */
+export const CITY_VIEW = { lat: 41.895, lon: -87.657, zoom: 11.4 };
+
+/** A few blocks, with street names and bus stops. */
+export const STREET_ZOOM = 14.2;

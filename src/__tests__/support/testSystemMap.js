@@ -15,6 +15,7 @@ export function createSystemMap(stopList) {
       .map(({ route, stops }) => ({
         routeId: route.id,
         stationIds: stops.map((stop) => stop.id),
+        terminalIds: [],
         strands: [{ offset: 0, coordinates: stops.map(toCoordinate) }],
       })),
     busLines: lines

@@ -1,7 +1,8 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createUseStyles } from '../../hooks/useTheme.js';
-import MapErrorBoundary from './MapErrorBoundary.js';
 import MapFailure from './MapFailure.js';
 import MapSurface from './MapSurface.js';
 
@@ -23,7 +24,7 @@ const MapCanvas = ({
   ...surfaceProps
 }) => {
   const styles = useStyles();
-  const windowSize = useWindowDimensions();
+  const windowSize = useSafeAreaFrame();
   const [size, setSize] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
@@ -42,7 +43,7 @@ const MapCanvas = ({
           style={{ paddingTop: topInset, paddingBottom: bottomInset }}
         />
       ) : (
-        <MapErrorBoundary onError={handleError}>
+        <ErrorBoundary fallback={null} onError={handleError}>
           <MapSurface
             {...surfaceProps}
             size={size ?? windowSize}
@@ -51,7 +52,7 @@ const MapCanvas = ({
             onError={handleError}
           />
           {controls}
-        </MapErrorBoundary>
+        </ErrorBoundary>
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import { getContrastRatio } from '../../utils/color.js';
 
-const MIN_DARK_CONTRAST = 2.8;
-const LIGHTEN_STEP = 0.06;
+const MIN_CONTRAST = { light: 1.45, dark: 2.8 };
+const MIX_STEP = 0.04;
 
 /** Returns the #RRGGBB color that lies `fraction` of the way from one color to another. */
 export function mixColors(fromColor, toColor, fraction) {
@@ -16,11 +16,11 @@ export function mixColors(fromColor, toColor, fraction) {
   return `#${channels.join('')}`.toUpperCase();
 }
 
-/** Returns a route's color on the map. Brown and Purple are lightened to show on the dark map. */
+/** Returns a route's color on the map. Yellow darkens to show on the light map, and Brown lightens on the dark. */
 export function getLineColor(route, { colors, isDark }) {
   let color = route.mode === 'bus' ? colors.busBadge : route.color;
-  while (isDark && getContrastRatio(color, colors.mapLand) < MIN_DARK_CONTRAST) {
-    color = mixColors(color, colors.text, LIGHTEN_STEP);
+  while (getContrastRatio(color, colors.mapLand) < MIN_CONTRAST[isDark ? 'dark' : 'light']) {
+    color = mixColors(color, colors.text, MIX_STEP);
   }
   return color;
 }

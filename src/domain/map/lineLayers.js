@@ -3,12 +3,15 @@ import { byZoom, isEqual, toLiteral } from './expressions.js';
 import { getCasingColor, ROUND_LINE, scaleLabel, toVisibility } from './layerParts.js';
 import { getLineColor, mixColors } from './lineColor.js';
 
-/** The width of one strand in points, by zoom. Strands are laid this far apart. */
+/** The width of one strand in points, by zoom. */
 const STRAND_WIDTHS = {
-  rail: { 8: 1.2, 10: 2.2, 12: 3, 14: 4.2, 17: 7 },
-  commuter: { 8: 1.8, 10: 1.8, 12: 1.7, 14: 2.4, 17: 4 },
+  rail: { 8: 1.2, 10: 2.1, 12: 2.7, 14: 3.8, 17: 6.5 },
+  commuter: { 8: 1.8, 10: 1.4, 12: 1.4, 14: 2, 17: 4 },
 };
+const CITY_ZOOM = 9;
 const CASING_WIDTH = 2;
+/** Strands lie this many widths apart, so that a hairline separates two similar colors. */
+const STRAND_PITCH = 1.2;
 
 const byStrandWidth = (mode, getValue) =>
   byZoom(
@@ -26,7 +29,7 @@ function createStrandLayers(mode, { color, isVisible }, theme) {
     paint: {
       'line-color': lineColor,
       'line-width': byStrandWidth(mode, (width) => width + extraWidth),
-      'line-offset': byStrandWidth(mode, (width) => ['*', ['get', 'offset'], width]),
+      'line-offset': byStrandWidth(mode, (width) => ['*', ['get', 'offset'], width * STRAND_PITCH]),
     },
   });
   return [
@@ -68,7 +71,9 @@ export function createRailLineLayers({ routes, modes, hasNames }, theme) {
     .filter((route) => route.mode !== 'bus')
     .flatMap((route) => [route.id, getLineColor(route, theme)]);
   const routeColor = ['match', ['get', 'routeId'], ...colorCases, outline];
-  const commuterColor = modes.rail ? byZoom({ 8.8: routeColor, 9.4: outline }) : routeColor;
+  const commuterColor = modes.rail
+    ? ['step', ['zoom'], routeColor, CITY_ZOOM, outline]
+    : routeColor;
 
   return [
     ...createStrandLayers('commuter', { color: commuterColor, isVisible: modes.commuter }, theme),
@@ -91,7 +96,7 @@ export function createBusLineLayers({ isVisible }, theme) {
       type: 'line',
       layout: { ...ROUND_LINE, ...toVisibility(isVisible) },
       paint: {
-        'line-color': mixColors(primary, mapLand, 0.5),
+        'line-color': mixColors(primary, mapLand, 0.42),
         'line-width': byZoom({ 8: 0.5, 11: 1, 14: 2, 17: 4 }),
       },
     },

@@ -9,23 +9,26 @@ import {
 } from './layerParts.js';
 
 /** The zoom from which each mode's stops are drawn, and so can be tapped. */
-export const MIN_STOP_ZOOM = { commuter: 8.5, rail: 9.8, bus: 14 };
-const MIN_LABEL_ZOOM = { commuter: 10.8, rail: 11.3, bus: 15.5 };
-const MIN_TERMINAL_LABEL_ZOOM = { commuter: 0, rail: 9 };
+export const MIN_STOP_ZOOM = { commuter: 8.5, rail: 9.5, bus: 14 };
+const MIN_BUS_LABEL_ZOOM = 15.5;
 
 const HAS_OUTAGE = isEqual('hasOutage', true);
 
 /** A marker grows with the number of lines that run side by side under it. */
 const getRadius = (base, perStrand) => ['+', base, ['*', perStrand, ['get', 'strandCount']]];
 
-function createStationNameLayer(theme, layer) {
-  return createStopLabelLayer(theme, {
-    ...layer,
-    layout: {
-      'text-size': byZoom({ 10: scaleLabel(11, theme), 14: scaleLabel(13, theme) }),
-      'text-radial-offset': getRadius(0.62, 0.1),
-    },
-  });
+/** Returns two label layers, so that a name sits beside its track and not along it. */
+function createTrackLabelLayers(theme, { id, conditions = [], layout }) {
+  return [
+    { suffix: 'east-west', isEastWest: true, anchors: ['bottom', 'top'] },
+    { suffix: 'north-south', isEastWest: false, anchors: ['left', 'right'] },
+  ].map(({ suffix, isEastWest, anchors }) =>
+    createStopLabelLayer(theme, {
+      id: `${id}-${suffix}`,
+      filter: ['all', isEqual('isEastWest', isEastWest), ...conditions],
+      layout: { ...layout, 'text-variable-anchor': toLiteral(anchors) },
+    }),
+  );
 }
 
 function createOutageLayers(theme) {
@@ -62,16 +65,9 @@ function createOutageLayers(theme) {
 /** The selected stop's own layers name it, so these do not. */
 export function createStationLayers({ selectedStopId }, theme) {
   const { colors, isDark } = theme;
-  const modes = ['commuter', 'rail'];
-  const createFilter = (mode, isTerminal) => [
-    'all',
-    isEqual('mode', mode),
-    isEqual('isTerminal', isTerminal),
-    ['!=', ['get', 'stopId'], selectedStopId],
-  ];
 
   return [
-    ...modes.map((mode) => ({
+    ...['commuter', 'rail'].map((mode) => ({
       id: `${mode}-stations`,
       type: 'circle',
       filter: isEqual('mode', mode),
@@ -89,21 +85,17 @@ export function createStationLayers({ selectedStopId }, theme) {
       },
     })),
     ...createOutageLayers(theme),
-    // MapLibre places the labels of later layers first, so terminals come last.
-    ...modes.map((mode) =>
-      createStationNameLayer(theme, {
-        id: `${mode}-station-names`,
-        filter: createFilter(mode, false),
-        minzoom: MIN_LABEL_ZOOM[mode],
-      }),
-    ),
-    ...modes.map((mode) =>
-      createStationNameLayer(theme, {
-        id: `${mode}-terminal-names`,
-        filter: createFilter(mode, true),
-        minzoom: MIN_TERMINAL_LABEL_ZOOM[mode],
-      }),
-    ),
+    ...createTrackLabelLayers(theme, {
+      id: 'station-names',
+      conditions: [
+        ['<=', ['get', 'labelZoom'], ['zoom']],
+        ['!=', ['get', 'stopId'], selectedStopId],
+      ],
+      layout: {
+        'text-size': byZoom({ 11: scaleLabel(11, theme), 14: scaleLabel(13, theme) }),
+        'text-radial-offset': getRadius(0.6, 0.12),
+      },
+    }),
   ];
 }
 
@@ -123,7 +115,7 @@ export function createBusStopLayers({ isVisible }, theme) {
     },
     createStopLabelLayer(theme, {
       id: 'bus-stop-names',
-      minzoom: MIN_LABEL_ZOOM.bus,
+      minzoom: MIN_BUS_LABEL_ZOOM,
       layout: {
         ...toVisibility(isVisible),
         'text-font': toLiteral([MAP_FONTS.regular]),
@@ -154,7 +146,7 @@ export function createSelectedStopLayers(theme) {
         'circle-stroke-width': 4,
       },
     },
-    createStopLabelLayer(theme, {
+    ...createTrackLabelLayers(theme, {
       id: 'selected-stop-name',
       layout: { 'text-size': scaleLabel(14, theme), 'text-radial-offset': 1.35 },
     }),

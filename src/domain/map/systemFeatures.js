@@ -1,6 +1,10 @@
 import { createCollection, createFeature, toCoordinate } from './features.js';
 import { toMapLabel } from './mapLabel.js';
 
+/** Whole numbers, because MapLibre evaluates a filter once a zoom level. */
+const STATION_LABEL_ZOOM = { commuter: 11, rail: 11 };
+const TERMINAL_LABEL_ZOOM = { commuter: 0, rail: 9 };
+
 /** Returns one feature a strand of each L and Metra line. */
 export function createRailLineData(systemMap, catalog) {
   return createCollection(
@@ -28,23 +32,25 @@ export function createBusLineData(busLines, catalog) {
 export const getStopCoordinate = (systemMap, stop) =>
   systemMap.stations[stop.id]?.coordinate ?? toCoordinate(stop);
 
+/** A station's position on the map already says what a suffix such as "(O'Hare Branch)" does. */
+const getStopLabel = (stop) => toMapLabel(stop.name.replace(/ \(.+\)$/, ''));
+
 /** outages is a Map or Set of the ids of stations with an elevator out. */
 export function createStationData(systemMap, stations, outages) {
-  const terminalIds = new Set(
-    systemMap.railLines.flatMap(({ stationIds }) => [stationIds[0], stationIds.at(-1)]),
-  );
+  const terminalIds = new Set(systemMap.railLines.flatMap((line) => line.terminalIds));
 
   return createCollection(
     stations.map((station) => {
+      const { strandCount = 1, isEastWest = false } = systemMap.stations[station.id] ?? {};
       const isTerminal = terminalIds.has(station.id);
-      const hasOutage = outages.has(station.id);
       return createFeature('Point', getStopCoordinate(systemMap, station), {
         stopId: station.id,
-        name: toMapLabel(station.name),
+        name: getStopLabel(station),
         mode: station.mode,
-        strandCount: systemMap.stations[station.id]?.strandCount ?? 1,
-        isTerminal,
-        hasOutage,
+        strandCount,
+        isEastWest,
+        hasOutage: outages.has(station.id),
+        labelZoom: (isTerminal ? TERMINAL_LABEL_ZOOM : STATION_LABEL_ZOOM)[station.mode],
         // Where labels collide, terminals and stations with more lines win.
         rank: -station.routeIds.length - (isTerminal ? 2 : 0),
       });
@@ -61,6 +67,7 @@ export function createBusStopData(stops) {
 }
 
 export function createSelectedStopData(systemMap, stop) {
-  const properties = { name: toMapLabel(stop.name), rank: 0 };
+  const { isEastWest = false } = systemMap.stations[stop.id] ?? {};
+  const properties = { name: getStopLabel(stop), isEastWest, rank: 0 };
   return createCollection([createFeature('Point', getStopCoordinate(systemMap, stop), properties)]);
 }
