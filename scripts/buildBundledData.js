@@ -2,6 +2,7 @@ import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildBasemap } from './basemap/buildBasemap.js';
+import { openArchive } from './basemap/openArchive.js';
 import { buildGlyphs } from './glyphs/buildGlyphs.js';
 import { loadTimetable } from './loadTimetable.js';
 import { buildStopList } from './stopList/buildStopList.js';
@@ -22,6 +23,8 @@ export async function buildBundledData({
   const writeJson = (fileName, value) => writeFile(getPath(fileName), JSON.stringify(value));
 
   try {
+    // Opened first, so that a wrong path fails before the feeds download.
+    const archives = await Promise.all(basemapSources.map(openArchive));
     const timetables = {
       cta: await loadTimetable('cta', ctaGtfsSource, workDirectory),
       metra: await loadTimetable('metra', metraGtfsSource, workDirectory),
@@ -31,7 +34,7 @@ export async function buildBundledData({
     await writeJson('systemMap.json', buildSystemMap(timetables));
     await writeJson(
       'basemap.json',
-      await buildBasemap({ sources: basemapSources, outputPath: getPath('basemap.pmtiles') }),
+      await buildBasemap({ archives, outputPath: getPath('basemap.pmtiles') }),
     );
     await cp(getPath('.'), outputDirectory, { recursive: true });
   } finally {

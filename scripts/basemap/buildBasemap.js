@@ -1,6 +1,5 @@
 import { DOWNTOWN, MAP_BOUNDS, MIN_ZOOM } from '../../src/config/map.js';
 import { DRAWN_KINDS } from '../../src/domain/map/basemapLayers.js';
-import { openArchive } from './openArchive.js';
 import { readDrawnFeatures } from './readDrawnFeatures.js';
 import { createTileEncoder, getParentTile, getTileAt, listTiles } from './tileGrid.js';
 import { writeArchive } from './writeArchive.js';
@@ -60,12 +59,11 @@ function createEncoderLookup(archives) {
  * Writes one archive with every zoom for all of MAP_BOUNDS. A tile comes from the first source that
  * has it, or else is clipped from its nearest ancestor, so the map has no blank area.
  */
-export async function buildBasemap({ sources, outputPath, maxBytes = MAX_ARCHIVE_BYTES }) {
-  const archives = await Promise.all(sources.map(openArchive));
+export async function buildBasemap({ archives, outputPath, maxBytes = MAX_ARCHIVE_BYTES }) {
   const getEncoder = createEncoderLookup(archives);
   const downtownTile = getTileAt(DOWNTOWN, MAX_TILE_ZOOM);
   if (!(await getEncoder(downtownTile))?.(downtownTile)) {
-    throw new Error(`No Protomaps basemap of Chicago is in ${sources.join(', ')}`);
+    throw new Error('No archive in BASEMAP_SOURCES has Protomaps tiles of downtown Chicago');
   }
 
   const tiles = [];

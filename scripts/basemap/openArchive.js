@@ -23,9 +23,12 @@ export async function openArchive(source) {
   try {
     await archive.getHeader();
   } catch (error) {
-    throw new Error(`Cannot read ${source} as a PMTiles archive: ${error.message}`, {
-      cause: error,
-    });
+    throw new Error(
+      `Cannot read BASEMAP_SOURCES (${source}) as a PMTiles archive: ${error.message}`,
+      {
+        cause: error,
+      },
+    );
   }
   return archive;
 }
