@@ -53,6 +53,11 @@ export function createFakeNotifications({ clock }) {
       ]),
     cancel: async (id) => replacePending(id, []),
 
+    subscribeToDeliveries: (listener) =>
+      state.subscribe(({ delivered }, previous) =>
+        delivered.slice(previous.delivered.length).forEach(({ channel }) => listener(channel)),
+      ),
+
     async getPendingIds() {
       deliverDue();
       return state.get().pending.map(({ id }) => id);

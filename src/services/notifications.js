@@ -52,7 +52,7 @@ async function schedule({ id, channel, title, body, url, fireAt }) {
     content: {
       title,
       body,
-      data: { url },
+      data: { channel, url },
       sound: !isOngoing,
       sticky: isOngoing,
       autoDismiss: !isOngoing,
@@ -93,6 +93,14 @@ export function createNotifications() {
     subscribeToLinks,
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     dismiss: (id) => Notifications.dismissNotificationAsync(id),
+
+    /** Calls listener(channel) for each notification that arrives while the app is open. */
+    subscribeToDeliveries(listener) {
+      const subscription = Notifications.addNotificationReceivedListener(({ request }) =>
+        listener(request.content.data?.channel),
+      );
+      return () => subscription.remove();
+    },
 
     async getPendingIds() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();

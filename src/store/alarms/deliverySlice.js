@@ -14,6 +14,8 @@ export const deliverySlice = createSlice({
     notificationPermission: null,
     isBackgroundAvailable: true,
     isLockScreenBlocked: false,
+    /** The JSON of what this process last sent to the lock screen. */
+    lockScreenKey: '',
   },
   reducers: {
     deliveryChanged: (state, { payload: changes }) => {
@@ -44,4 +46,13 @@ export const { selectDelivery, selectCanNotify } = deliverySlice.selectors;
 export const requestNotificationPermission = () => async (dispatch, _getState, services) => {
   const notificationPermission = await services.notifications.requestPermission();
   dispatch(deliveryChanged({ notificationPermission }));
+};
+
+/** Thunk: reads what the system allows, which the rider can change while the app is closed. */
+export const readSystemSettings = () => async (dispatch, _getState, services) => {
+  const [notificationPermission, isBackgroundAvailable] = await Promise.all([
+    services.notifications.getPermission(),
+    services.backgroundRefresh.isAvailable(),
+  ]);
+  dispatch(deliveryChanged({ notificationPermission, isBackgroundAvailable }));
 };

@@ -1,5 +1,7 @@
+import { findTriggerStop } from '../../domain/tripNotifications.js';
 import { selectNow } from '../appSlice.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
+import { selectFollowedTrip, selectTripProgress } from '../trip/tripSlice.js';
 import { selectCanNotify, selectDelivery } from './deliverySlice.js';
 
 export const selectIsStopAlertOn = (state) =>
@@ -7,9 +9,15 @@ export const selectIsStopAlertOn = (state) =>
   selectDelivery(state).isStopAlertEnabled &&
   selectCanNotify(state);
 
-export const selectIsLockScreenOn = (state) => {
+export function selectIsLockScreenOn(state) {
   const { isLockScreenEnabled, isLockScreenBlocked } = selectDelivery(state);
   return selectIsPremium(state, selectNow(state)) && isLockScreenEnabled && !isLockScreenBlocked;
-};
+}
 
-export const selectStopAlertSequence = () => null;
+/** The sequence of the stop whose passing fires the stop alert; null when the alert is off. */
+export function selectStopAlertSequence(state) {
+  const trip = selectFollowedTrip(state);
+  if (!trip || !selectIsStopAlertOn(state)) return null;
+  return findTriggerStop(selectTripProgress(state, selectNow(state)), trip.alertBeforeStops)
+    .sequence;
+}
