@@ -11,7 +11,7 @@ const SOUTH_OF_NORTH_AVENUE = { north: 41.912 };
 
 /** Latitude of each east-west street, from north to south. */
 // prettier-ignore
-const EAST_WEST_STREETS = {
+export const EAST_WEST_STREETS = {
   Howard: 42.0196, Touhy: 42.0129, Pratt: 42.0056, Devon: 41.9983, Granville: 41.9947,
   Thorndale: 41.9902, 'Bryn Mawr': 41.9837, Berwyn: 41.9781, Foster: 41.9764, Argyle: 41.9733,
   Lawrence: 41.9692, Wilson: 41.9655, Montrose: 41.9619, 'Irving Park': 41.9546, Grace: 41.951,
@@ -28,7 +28,7 @@ const EAST_WEST_STREETS = {
 
 /** Each north-south street: its longitude, or the [lat, lon] path of a diagonal from the south. */
 // prettier-ignore
-const NORTH_SOUTH_STREETS = {
+export const NORTH_SOUTH_STREETS = {
   Cumberland: { lon: -87.8339 }, Pacific: { lon: -87.8243 }, Oriole: { lon: -87.8146 },
   Harlem: { lon: -87.8049 }, 'Oak Park': { lon: -87.7945 }, Narragansett: { lon: -87.7846 },
   Austin: { lon: -87.7747 }, Central: { lon: -87.7648 }, Laramie: { lon: -87.755 },
@@ -59,8 +59,15 @@ const NORTH_SOUTH_STREETS = {
   },
 };
 
-function getStreetLon({ lon, path }, lat) {
-  if (!path) return lon + (lat - REFERENCE_POINT.lat) * LON_DRIFT_PER_LAT;
+const getDriftedLat = (lat, lon) => lat + (lon - REFERENCE_POINT.lon) * LAT_DRIFT_PER_LON;
+
+/** Returns where an east-west street listed at `lat` meets a north-south one listed at `lon`. */
+export function getGridPoint({ lat, lon }) {
+  const driftedLon = lon + (lat - REFERENCE_POINT.lat) * LON_DRIFT_PER_LAT;
+  return { lat: getDriftedLat(lat, driftedLon), lon: driftedLon };
+}
+
+function getPathLon(path, lat) {
   const endIndex = path.findIndex(([pathLat], index) => index > 0 && pathLat >= lat);
   const [startLat, startLon] = path[endIndex - 1];
   const [endLat, endLon] = path[endIndex];
@@ -74,8 +81,9 @@ function findIntersection(eastWestName, northSouthName) {
   const { south = street.path?.[0][0] ?? -90, north = street.path?.at(-1)[0] ?? 90 } = street;
   if (referenceLat < south || referenceLat > north) return null;
 
-  const lon = getStreetLon(street, referenceLat);
-  return { lat: referenceLat + (lon - REFERENCE_POINT.lon) * LAT_DRIFT_PER_LON, lon };
+  if (!street.path) return getGridPoint({ lat: referenceLat, lon: street.lon });
+  const lon = getPathLon(street.path, referenceLat);
+  return { lat: getDriftedLat(referenceLat, lon), lon };
 }
 
 function listAllIntersections(streetName) {

@@ -36,10 +36,11 @@ export function createAgencySimulator({ getTimetable, clock }) {
     const outage = findOutage(agencyId);
     const now = outage?.fault === 'frozen' ? outage.startsAt : clock.now();
     const context = { timetable: getTimetable(agencyId), state: scenario.getState(), now };
-    const content =
-      feedName === 'alerts' ? { notices: listNotices(context) } : { trips: simulateTrips(context) };
-    return FEED_BUILDERS[agencyId][feedName]({ ...context, ...content });
+    const listItems = feedName === 'alerts' ? listNotices : simulateTrips;
+    // The server polls for alerts before its first import has ended.
+    const items = context.timetable ? listItems(context) : [];
+    return FEED_BUILDERS[agencyId][feedName](items, context);
   }
 
-  return { scenario, findOutage, buildFeed, hasTimetable: (id) => Boolean(getTimetable(id)) };
+  return { scenario, findOutage, buildFeed };
 }

@@ -43,8 +43,7 @@ export function createSimulatorApp(simulator) {
   for (const [path, [agencyId, feedName]] of Object.entries(FEED_ROUTES)) {
     app.get(path, (_request, response) => {
       const fault = simulator.findOutage(agencyId)?.fault;
-      if (!simulator.hasTimetable(agencyId)) response.sendStatus(503);
-      else if (fault === 'serverError') response.sendStatus(500);
+      if (fault === 'serverError') response.sendStatus(500);
       else if (fault === 'errorPage') response.send(ERROR_PAGE);
       else response.send(simulator.buildFeed(agencyId, feedName));
     });

@@ -43,7 +43,7 @@ const createAlert = (notice) => ({
 });
 
 /** Returns the JSON body of CTA's Customer Alerts API. */
-export function buildCtaAlerts({ notices, now }) {
+export function buildCtaAlerts(notices, { now }) {
   const result =
     notices.length === 0
       ? { ErrorCode: NO_ALERTS_ERROR_CODE, ErrorMessage: 'There are no active alerts' }

@@ -67,7 +67,7 @@ function createVehiclePosition(timetable, trip, now) {
   };
 }
 
-export function buildCtaTripUpdates({ trips, now }) {
+export function buildCtaTripUpdates(trips, { now }) {
   const entities = trips
     .filter(
       (trip) =>
@@ -77,7 +77,7 @@ export function buildCtaTripUpdates({ trips, now }) {
   return encodeFeed(entities, now);
 }
 
-export function buildCtaVehiclePositions({ timetable, trips, now }) {
+export function buildCtaVehiclePositions(trips, { timetable, now }) {
   const entities = trips
     .filter((trip) => isUnderway(trip, now, 0))
     .map((trip) => ({ vehicle: createVehiclePosition(timetable, trip, now) }));

@@ -4,7 +4,7 @@ import { formatNoticeHtml } from './notices.js';
 const translate = (text) => ({ translation: [{ text, language: 'en' }] });
 
 /** Metra sends one copy of an alert for each line, with no effect, active period or stop. */
-export function buildMetraAlerts({ notices, now }) {
+export function buildMetraAlerts(notices, { now }) {
   const entities = notices.flatMap((notice) =>
     notice.routes.map((route) => ({
       id: `${notice.id}-${route.gtfsId}`,

@@ -49,14 +49,14 @@ function createTripUpdate(trip, now) {
   return { ...update, vehicle: describeVehicle(trip), stopTimeUpdate: createUpdates(trip, now) };
 }
 
-export function buildMetraTripUpdates({ trips, now }) {
+export function buildMetraTripUpdates(trips, { now }) {
   const entities = trips
     .filter((trip) => trip.isCancelled || isUnderway(trip, now, LISTING_LEAD_MS))
     .map((trip) => ({ tripUpdate: createTripUpdate(trip, now) }));
   return encodeFeed(entities, now);
 }
 
-export function buildMetraVehiclePositions({ timetable, trips, now }) {
+export function buildMetraVehiclePositions(trips, { timetable, now }) {
   const entities = trips
     .filter((trip) => isUnderway(trip, now, PREDICTION_LEAD_MS))
     .map((trip) => ({

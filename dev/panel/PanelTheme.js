@@ -1,0 +1,11 @@
+import { ThemeContext, useSystemTheme } from '../../src/hooks/useTheme.js';
+import { createFakeDisplay } from '../fakes/display.js';
+
+const UNSCALED_DISPLAY = createFakeDisplay();
+
+/** Lets the panel use the app's components, at a text size that the scenario does not change. */
+const PanelTheme = ({ children }) => (
+  <ThemeContext value={useSystemTheme(UNSCALED_DISPLAY)}>{children}</ThemeContext>
+);
+
+export default PanelTheme;
