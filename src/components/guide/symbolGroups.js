@@ -1,0 +1,127 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Moon from 'lucide-react-native/icons/moon';
+import Star from 'lucide-react-native/icons/star';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { ALERT_EFFECTS } from '../alerts/alertEffects.js';
+import Icon from '../common/Icon.js';
+import IconTile from '../common/IconTile.js';
+import RouteBadge from '../common/RouteBadge.js';
+import HolidayMark from '../holiday/HolidayMark.js';
+import VehicleSymbol from '../map/VehicleSymbol.js';
+import StopFacilities from '../trip/StopFacilities.js';
+import StopRail from '../trip/StopRail.js';
+
+const ALERT_EXPLANATIONS = {
+  detour: 'The route is off its usual streets or track',
+  delay: 'The route is running late',
+  elevator_outage: 'An elevator or ramp is out at this station',
+  other: 'Other news about a route or stop',
+};
+
+/** Returns the legend's [{ title, symbols: [{ symbol, title, subtitle }] }], with the catalog's routes. */
+export function getSymbolGroups({ getRoute }) {
+  const redLine = getRoute('cta:Red');
+
+  const routes = [
+    {
+      symbol: <RouteBadge route={getRoute('cta:22')} />,
+      title: 'Bus',
+      subtitle: 'A slate box with the route number',
+    },
+    {
+      symbol: <RouteBadge route={redLine} />,
+      title: 'L line',
+      subtitle: 'A pill in the line’s color',
+    },
+    {
+      symbol: <RouteBadge route={getRoute('metra:UP-N')} />,
+      title: 'Metra line',
+      subtitle: 'A box with square corners',
+    },
+    {
+      symbol: <HolidayMark size={16} />,
+      title: 'Holiday train or bus',
+      subtitle: 'On its times, and on the map',
+    },
+  ];
+  const stops = [
+    {
+      symbol: <Icon icon={Footprints} color="primary" />,
+      title: 'Your walk',
+      subtitle: 'Minutes to the stop, at your speed',
+    },
+    {
+      symbol: <Icon icon={MapPin} color="primary" />,
+      title: 'You’re here, or far away',
+      subtitle: 'At the stop, or the miles to it',
+    },
+    {
+      symbol: <Icon icon={Accessibility} color="secondaryText" />,
+      title: 'Step-free',
+      subtitle: 'You can reach the platform without stairs',
+    },
+    {
+      symbol: <Icon icon={Star} color="favorite" fill="favorite" />,
+      title: 'Favorite',
+      subtitle: 'Always first on your board',
+    },
+    {
+      symbol: <Icon icon={AlarmClock} />,
+      title: 'Alarm',
+      subtitle: 'Reminds you before a departure',
+    },
+    {
+      symbol: <IconTile icon={Moon} tone="neutral" />,
+      title: 'No departures',
+      subtitle: 'Nothing leaves in the next 60 minutes',
+    },
+    {
+      symbol: <Icon icon={WifiOff} color="primary" />,
+      title: 'Offline',
+      subtitle: 'You are seeing the last saved times',
+    },
+  ];
+  const alerts = Object.entries(ALERT_EFFECTS).map(([effect, { name, icon, tone }]) => ({
+    symbol: <IconTile icon={icon} tone={tone} />,
+    title: name,
+    subtitle: ALERT_EXPLANATIONS[effect],
+  }));
+  const trips = [
+    {
+      symbol: <VehicleSymbol mode="rail" color={redLine.color} bearing={45} />,
+      title: 'Your vehicle',
+      subtitle: 'The arrow shows where it is heading',
+    },
+    {
+      symbol: <StopRail route={redLine} marker="large" />,
+      title: 'Your stop',
+      subtitle: 'Where you board or get off',
+    },
+    {
+      symbol: <StopRail route={redLine} marker="small" />,
+      title: 'A stop on the way',
+      subtitle: 'Tap it to see your connections',
+    },
+    {
+      symbol: <StopFacilities lines={['cta:Brn', 'cta:P'].map(getRoute)} />,
+      title: 'Transfers',
+      subtitle: 'One dot for each L line you can change to',
+    },
+    {
+      symbol: <Icon icon={BellRing} color="primary" />,
+      title: 'Stop alert',
+      subtitle: 'Your phone alerts you as you pass this stop',
+    },
+  ];
+
+  return [
+    { title: 'Routes', symbols: routes },
+    { title: 'Stops', symbols: stops },
+    { title: 'Alerts', symbols: alerts },
+    { title: 'On a trip', symbols: trips },
+  ];
+}
