@@ -9,8 +9,9 @@ const NAME_WORD = String.raw`(?!Due\b|Because\b)(?:[A-Z]|\d+(?:st|nd|rd|th))[\wâ
 /** Up to four capitalized words, such as "Clark & Addison" or "95th/Dan Ryan". */
 const PROPER_NAME = `(?!${CALENDAR_WORD})${NAME_WORD}(?:(?: | & )${NAME_WORD}){0,3}`;
 
+const SPAN_PATTERN = new RegExp(`between ${PROPER_NAME} and ${PROPER_NAME}`);
 const LOCATION_PATTERN = new RegExp(
-  String.raw`\b(?:at|near|on) (?:the )?${PROPER_NAME}|\bbetween ${PROPER_NAME} and ${PROPER_NAME}`,
+  String.raw`\b(?:at|near|on) (?:the )?${PROPER_NAME}(?: bridge| viaduct| at ${PROPER_NAME})?|${SPAN_PATTERN.source}`,
 );
 const STREET_PATTERN = /\b[A-Z]\w+ (?:Street|Avenue|Boulevard|Drive|Road)\b/;
 const CAUSE_PATTERN = /\b(?:due to|because of)\b[^.\n]*/;
@@ -50,9 +51,9 @@ function getDisruptionDetail({ effect, header, body }) {
   if (street) return `near ${street[0]}`;
   const duration = effect === 'delay' && text.match(DURATION_PATTERN);
   if (duration) return `of ${duration[1]} min`;
-  // A detour's text also names the stops to use instead, so only a delay's text gives a location.
-  const delayLocation = effect === 'delay' && body.match(LOCATION_PATTERN);
-  if (delayLocation) return delayLocation[0];
+  // A detour's text also names the stops to use instead, so only a span in it is its location.
+  const bodyLocation = body.match(effect === 'delay' ? LOCATION_PATTERN : SPAN_PATTERN);
+  if (bodyLocation) return bodyLocation[0];
   if (cause && cause.length <= MAX_CAUSE_LENGTH) return cause;
   return /reroute|detour|delay/i.test(header) ? '' : `Â· ${header}`;
 }

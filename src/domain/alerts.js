@@ -86,3 +86,26 @@ export function indexDisruptionsByRouteId(alerts) {
   }
   return effectsByRouteId;
 }
+
+export const getAlertAgencyId = ({ id }) => id.split(':')[0];
+
+/** A server that restarts during an agency's outage has none of its alerts, so the stored ones stay. */
+export function reconcileAlerts(storedAlerts, { alerts, feedStatuses }) {
+  const isUnknownToServer = (alert) => feedStatuses[getAlertAgencyId(alert)] === 'unavailable';
+  return [...alerts, ...storedAlerts.filter(isUnknownToServer)];
+}
+
+/** Splits alerts into the list's sections. `relevant` is what a board's banner counts. */
+export function groupAlerts(alerts, boardScope, favoritesScope) {
+  const relevant = findBoardDisruptions(alerts, boardScope, favoritesScope);
+  const others = sortAlerts(
+    alerts.filter((alert) => !relevant.includes(alert)),
+    favoritesScope,
+  );
+  return {
+    relevant,
+    outages: others.filter(isOutage),
+    disruptions: others.filter(isDisruption),
+    notices: others.filter(({ effect }) => effect === 'other'),
+  };
+}

@@ -1,11 +1,19 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { getFavoritesScope } from '../domain/alerts.js';
-import { findFavorite } from '../domain/favorites.js';
-import { addFavorite, removeFavorite, selectFavorites } from '../store/alerts/favoritesSlice.js';
+import { findFavorite, getFavoriteLimit } from '../domain/favorites.js';
+import {
+  addFavorite,
+  favoriteRemoved,
+  removeFavorite,
+  selectFavorites,
+} from '../store/alerts/favoritesSlice.js';
+import { useIsPremium } from './useIsPremium.js';
 import { useStopCatalog } from './useStopCatalog.js';
 
 export const useFavorites = () => useSelector(selectFavorites);
+
+export const useFavoriteLimit = () => getFavoriteLimit(useIsPremium());
 
 /** Returns the { stopIds, routeIds } that the rider's favorites cover. */
 export function useFavoritesScope() {
@@ -14,14 +22,17 @@ export function useFavoritesScope() {
   return useMemo(() => getFavoritesScope(favorites, catalog), [catalog, favorites]);
 }
 
-/** Returns a function of { stopId, routeId } that adds or removes that favorite. */
-export function useFavoriteToggle({ onLimitReached }) {
+/**
+ * Returns a function of { stopId, routeId } that adds or removes that favorite. A sheet turns
+ * offersUndo off, because the toast would cover its rows.
+ */
+export function useFavoriteToggle({ onLimitReached, offersUndo = true }) {
   const dispatch = useDispatch();
   const favorites = useFavorites();
 
   return (target) => {
     const favorite = findFavorite(favorites, target);
-    if (favorite) dispatch(removeFavorite(favorite));
+    if (favorite) dispatch(offersUndo ? removeFavorite(favorite) : favoriteRemoved(favorite.id));
     else if (!dispatch(addFavorite(target))) onLimitReached();
   };
 }

@@ -6,6 +6,7 @@ import {
   indexDisruptionsByRouteId,
   indexOutagesByStopId,
   isAlertActive,
+  reconcileAlerts,
 } from '../../domain/alerts.js';
 import { api, fetchQuery } from '../api.js';
 import { selectNow } from '../appSlice.js';
@@ -31,24 +32,32 @@ const alertsSchema = createLenientArraySchema(
   }),
 );
 
+/** Each agency's feed is "live", "stale", "unavailable" (never read) or "unconfigured". */
+const feedStatusesSchema = z.record(z.string(), z.string()).catch({});
+
 const { getAlerts } = api.injectEndpoints({
   endpoints: (build) => ({
     getAlerts: build.query({
       query: () => ({ url: '/v1/alerts' }),
-      responseSchema: z.object({ alerts: alertsSchema }),
+      responseSchema: z.object({ alerts: alertsSchema, feedStatuses: feedStatusesSchema }),
     }),
   }),
 }).endpoints;
 
 export const alertsSlice = createSlice({
   name: 'alerts',
-  initialState: { items: [], fetchedAt: null },
+  initialState: { items: [], feedStatuses: {}, fetchedAt: null },
   reducers: {
-    alertsReceived: (state, { payload: { alerts, fetchedAt } }) => ({ items: alerts, fetchedAt }),
+    alertsReceived: (state, { payload: { alerts, feedStatuses = {}, fetchedAt } }) => ({
+      items: alerts,
+      feedStatuses,
+      fetchedAt,
+    }),
   },
   selectors: {
     /** The last response, which can hold alerts that have since ended. */
     selectAlerts: (state) => state.items,
+    selectAlertFeedStatuses: (state) => state.feedStatuses,
     selectAlertsFetchedAt: (state) => state.fetchedAt,
   },
 });
@@ -61,7 +70,8 @@ export const persistedAlerts = {
 };
 
 export const { alertsReceived } = alertsSlice.actions;
-export const { selectAlerts, selectAlertsFetchedAt } = alertsSlice.selectors;
+export const { selectAlerts, selectAlertFeedStatuses, selectAlertsFetchedAt } =
+  alertsSlice.selectors;
 
 /** Keeps its identity across clock ticks and polls until the set of alerts changes. */
 export const selectActiveAlerts = createSelector(
@@ -84,6 +94,9 @@ export const refreshAlerts =
     const ageMs = clock.now() - (selectAlertsFetchedAt(getState()) ?? -Infinity);
     if (ageMs >= 0 && ageMs < maxAgeMs) return;
     const response = await dispatch(fetchQuery(getAlerts));
-    const alerts = copyWithStructuralSharing(selectAlerts(getState()), response.alerts);
-    dispatch(alertsReceived({ alerts, fetchedAt: clock.now() }));
+    const storedAlerts = selectAlerts(getState());
+    const alerts = copyWithStructuralSharing(storedAlerts, reconcileAlerts(storedAlerts, response));
+    dispatch(
+      alertsReceived({ alerts, feedStatuses: response.feedStatuses, fetchedAt: clock.now() }),
+    );
   };
