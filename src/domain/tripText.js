@@ -58,6 +58,16 @@ export function describeTrip(progress, now) {
   return { title: `This ${getVehicleNoun(route)} is cancelled`, detail: 'Take another departure' };
 }
 
+/** The same for the viewer of a share, who boards nothing and has no choice to make. */
+export function describeSharedTrip(progress, now) {
+  const { phase, boardStop } = progress;
+  if (phase !== 'waiting') return describeTrip(progress, now);
+  return {
+    title: formatStopsLeft(progress),
+    detail: `Leaves ${boardStop.stopName} at ${formatClockTime(boardStop.time)}`,
+  };
+}
+
 /** False when the vehicle will not bring the rider to the alighting stop, or already has. */
 export function hasArrivalTime({ phase, boardStop, alightStop }) {
   return !alightStop.skipped && (phase === 'riding' || (phase === 'waiting' && !boardStop.skipped));

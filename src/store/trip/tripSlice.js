@@ -43,6 +43,16 @@ export const tripSlice = createSlice({
       if (state.latest?.tripId === tripId)
         state.latest = applyTripUpdate(state.latest, update, now);
     },
+    /** Payload: { sequence, now }. It counts as a new ride, with no share and a new stop alert. */
+    alightStopChanged(state, { payload: { sequence, now } }) {
+      if (!isTripInProgress(state.latest)) return;
+      Object.assign(state.latest, {
+        alightStopId: getStopTime(state.latest, sequence).stopId,
+        alightSequence: sequence,
+        startedAt: new Date(now).toISOString(),
+        shareToken: null,
+      });
+    },
     tripEnded(state, { payload: now }) {
       if (!isTripInProgress(state.latest)) return;
       state.latest.state = 'ended';
@@ -96,6 +106,7 @@ export const persistedTrip = {
 export const {
   tripStarted,
   tripRefreshed,
+  alightStopChanged,
   tripEnded,
   tripDismissed,
   tripResumed,

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { SPACING } from '../../config/theme.js';
+import { describeTime } from '../../domain/catchStatus.js';
+import { getWalk } from '../../domain/walkTime.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useStopCatalog } from '../../hooks/useStopCatalog.js';
+import { createUseStyles } from '../../hooks/useTheme.js';
+import { selectOriginPoint } from '../../store/boards/locationSlice.js';
+import { selectSettings } from '../../store/boards/settingsSlice.js';
+import { formatClockTime } from '../../utils/chicagoTime.js';
+import TimeChip from '../board/TimeChip.js';
+import AppText from '../common/AppText.js';
+import RouteBadge from '../common/RouteBadge.js';
+
+/** The departure that the Alighting picker is about. */
+const DepartureSummary = ({ departure, hasDeparted }) => {
+  const styles = useStyles();
+  const now = useNow();
+  const catalog = useStopCatalog();
+  const origin = useSelector(selectOriginPoint);
+  const { walkSpeedMps, tightMinutes } = useSelector(selectSettings);
+  const stop = catalog.getStop(departure.stopId);
+  const time = describeTime(departure, {
+    now,
+    walk: stop && getWalk(origin, stop, walkSpeedMps),
+    tightMinutes,
+  });
+  const verb = departure.cancelled ? 'Was to leave' : hasDeparted ? 'Left' : 'Leaves';
+  const leaving = [verb, stop?.name, 'at', formatClockTime(time.departsAt)]
+    .filter(Boolean)
+    .join(' ');
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.route}>
+        <RouteBadge route={catalog.getRoute(departure.routeId)} />
+        <View accessible style={styles.text}>
+          <AppText variant="row">{departure.headsign}</AppText>
+          <AppText variant="secondary" color="secondaryText">
+            {departure.trainNumber ? `Train ${departure.trainNumber} · ${leaving}` : leaving}
+          </AppText>
+        </View>
+      </View>
+      {!hasDeparted && <TimeChip time={time} />}
+    </View>
+  );
+};
+
+const useStyles = createUseStyles(({ colors, isLargeText }) => ({
+  summary: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    gap: SPACING.sm,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  route: {
+    flex: isLargeText ? undefined : 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm + SPACING.xxs,
+    minHeight: 46,
+  },
+  text: { flex: 1 },
+}));
+
+export default DepartureSummary;

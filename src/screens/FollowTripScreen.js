@@ -1,0 +1,84 @@
+import Route from 'lucide-react-native/icons/route';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import EmptyState from '../components/common/EmptyState.js';
+import Screen from '../components/common/Screen.js';
+import RideStopRow, { getListedStops } from '../components/trip/RideStopRow.js';
+import TripActions from '../components/trip/TripActions.js';
+import TripFooter from '../components/trip/TripFooter.js';
+import TripNotices from '../components/trip/TripNotices.js';
+import TripOutcome from '../components/trip/TripOutcome.js';
+import TripView from '../components/trip/TripView.js';
+import { getTripProgress } from '../domain/tripProgress.js';
+import { isTripInProgress } from '../domain/tripState.js';
+import { describeTrip } from '../domain/tripText.js';
+import { useNow } from '../hooks/useNow.js';
+import { selectStopAlertSequence } from '../store/alarms/tripSelectors.js';
+import { selectLatestTrip, tripDismissed } from '../store/trip/tripSlice.js';
+import { endTrip } from '../store/trip/tripThunks.js';
+
+const FollowTripScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const now = useNow();
+  const stopAlertSequence = useSelector(selectStopAlertSequence);
+  const latestTrip = useSelector(selectLatestTrip);
+  // The screen keeps its content while it slides away.
+  const [closingTrip, setClosingTrip] = useState(null);
+  const trip = latestTrip ?? closingTrip;
+
+  if (!trip) {
+    return (
+      <Screen title="Your trip">
+        <EmptyState
+          icon={Route}
+          title="No trip in progress"
+          message="Tap a departure time and pick your stop to follow a ride."
+          actions={[
+            {
+              label: 'See departures',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Nearby' }),
+            },
+          ]}
+        />
+      </Screen>
+    );
+  }
+
+  function closeTrip(action) {
+    setClosingTrip(trip);
+    dispatch(action);
+    navigation.popTo('Tabs');
+  }
+
+  const progress = getTripProgress(trip, now);
+  const isInProgress = isTripInProgress(trip);
+
+  return (
+    <TripView
+      trip={trip}
+      progress={progress}
+      summary={describeTrip(progress, now)}
+      stops={getListedStops(progress)}
+      renderStop={(stop) => (
+        <RideStopRow
+          stop={stop}
+          progress={progress}
+          boardNote="Board here"
+          hasStopAlert={stop.sequence === stopAlertSequence}
+        />
+      )}
+      footer={isInProgress ? <TripFooter trip={trip} progress={progress} /> : null}
+    >
+      {isInProgress ? (
+        <>
+          <TripActions trip={trip} onEnd={() => closeTrip(endTrip())} />
+          <TripNotices trip={trip} progress={progress} />
+        </>
+      ) : (
+        <TripOutcome trip={trip} progress={progress} onDone={() => closeTrip(tripDismissed())} />
+      )}
+    </TripView>
+  );
+};
+
+export default FollowTripScreen;
