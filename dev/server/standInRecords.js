@@ -62,7 +62,8 @@ export function createStandInRecords(now) {
         realtime: Boolean(position),
         cancelled: false,
         untracked: false,
-        ...(trainNumber && { trainNumber, express: false }),
+        trainNumber: trainNumber ?? null,
+        express: false,
       })),
     };
   });
@@ -74,6 +75,8 @@ export function createStandInRecords(now) {
     body: 'Trains are running about 2 minutes late.',
     routeIds: [RED_LINE.routeId],
     stopIds: [],
+    modes: null,
+    url: null,
     activeFrom: formatTime(-30),
     activeTo: null,
   };

@@ -48,7 +48,9 @@ function createRecordRoutes({ clock, getRecords }) {
   router.get('/v1/trips/:tripId/vehicle', (request, response) =>
     response.json({ vehicle: findTrip(request.params.tripId).vehicle }),
   );
-  router.get('/v1/alerts', (_request, response) => response.json({ alerts: getRecords().alerts }));
+  router.get('/v1/alerts', (_request, response) =>
+    response.json({ alerts: getRecords().alerts, feedStatuses: { cta: 'live', metra: 'live' } }),
+  );
   return router;
 }
 

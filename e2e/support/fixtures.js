@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import { test as baseTest, expect } from '@playwright/test';
 import pino from 'pino';
 
@@ -9,7 +10,6 @@ import { createScenario } from './createScenario.js';
 
 export { expect };
 
-/** Playwright finds a fixture's dependencies in its first parameter, so that is `{}` for none. */
 export const test = baseTest.extend({
   /** A Wednesday, 8:12 in Chicago. The clock stays there until a test advances it. */
   startsAt: ['2027-01-13T08:12:00-06:00', { option: true }],
