@@ -22,13 +22,16 @@ export const requestLocation = () => async (dispatch, _getState, services) => {
   return permission;
 };
 
-/** Thunk: asks for precise location, in the system's settings if a prompt can no longer give it. */
+/** Thunk: leaves a manual point for the phone's location, through its settings if no prompt is left. */
 export const enableLocation = () => async (dispatch, getState, services) => {
-  const wasBlocked = selectLocation(getState()).permission === 'blocked';
-  const wasGranted = selectLocation(getState()).permission === 'granted';
-  const { status, isPrecise } = await dispatch(requestLocation());
-  if ((wasBlocked && status === 'blocked') || (wasGranted && !isPrecise))
-    await services.links.openSettings();
+  if (selectLocation(getState()).permission === 'blocked') await services.links.openSettings();
+  else await dispatch(requestLocation());
+};
+
+/** Thunk: Android prompts again to upgrade an approximate permission; iOS only has its settings. */
+export const enablePreciseLocation = () => async (dispatch, _getState, services) => {
+  const { isPrecise } = await dispatch(requestLocation());
+  if (!isPrecise) await services.links.openSettings();
 };
 
 async function trackLocation(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../../config/constants.js';
 import { api, sendMutation } from '../api.js';
+import { toastShown } from '../appSlice.js';
 import { instantSchema } from '../schemas.js';
 import {
   downloadProgressed,
@@ -53,6 +54,7 @@ const saveSchedule = (schedule) => async (dispatch, _getState, services) => {
     dispatch(
       scheduleSaved({ version: schedule.version, validThrough: schedule.validThrough, sizeBytes }),
     );
+    dispatch(toastShown({ message: 'Your offline L schedule is up to date.' }));
   } catch {
     dispatch(scheduleActionFailed('storage'));
   }

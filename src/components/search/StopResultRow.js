@@ -1,0 +1,48 @@
+import Bus from 'lucide-react-native/icons/bus';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import TramFront from 'lucide-react-native/icons/tram-front';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme.js';
+import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getStopKind } from '../../domain/stopText.js';
+import { formatMiles } from '../../domain/walkTime.js';
+import { useStopCatalog } from '../../hooks/useStopCatalog.js';
+import { getDistanceMeters } from '../../utils/geometry.js';
+import { formatList } from '../../utils/text.js';
+import ListRow from '../common/ListRow.js';
+import RouteBadge from '../common/RouteBadge.js';
+
+const MODE_ICONS = { bus: Bus, rail: TramFront, commuter: TrainFront };
+
+/** A stop with its direction or lines, and its distance from `point` when there is one. */
+const StopResultRow = ({ stop, point, onPress }) => {
+  const routes = stop.routeIds.map(useStopCatalog().getRoute);
+  const details = [
+    stop.mode === 'commuter' ? 'Metra station' : getStopKind(stop),
+    stop.mode === 'bus' && `Stop ${stop.id.split(':')[1]}`,
+    point && formatMiles(getDistanceMeters(point, stop)),
+  ].filter(Boolean);
+
+  return (
+    <ListRow
+      icon={MODE_ICONS[stop.mode]}
+      tone={stop.mode === 'bus' ? 'neutral' : 'info'}
+      title={stop.name}
+      subtitle={details.join(' · ')}
+      label={[stop.name, ...details, formatList(routes.map(getSpokenRouteName))].join(', ')}
+      onPress={onPress}
+    >
+      <View style={styles.routes}>
+        {routes.map((route) => (
+          <RouteBadge key={route.id} route={route} isSmall />
+        ))}
+      </View>
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  routes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xxs },
+});
+
+export default StopResultRow;

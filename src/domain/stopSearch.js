@@ -1,0 +1,130 @@
+import { getDistanceMeters } from '../utils/geometry.js';
+
+const MAX_RESULT_COUNT = 40;
+
+/** Words that riders add and stop names mostly omit. A query need not match them. */
+const OPTIONAL_WORDS =
+  'and at the of street st avenue ave road rd boulevard blvd drive dr station stop line route bus train l el metra cta'.split(
+    ' ',
+  );
+
+/** From the best kind of match to the worst. Within one, nearer stops come first. */
+const RANKS = {
+  stopNumber: 0,
+  stationPrefix: 1,
+  stationWords: 2,
+  route: 3,
+  stopPrefix: 4,
+  stopWords: 5,
+  keywords: 6,
+};
+
+/** "O’Hare" gives ["ohare"], and "Clark/Lake" gives ["clark", "lake"]. */
+const splitWords = (text) =>
+  text
+    .toLowerCase()
+    .replace(/['’‘`.]/g, '')
+    .match(/[a-z0-9]+/g) ?? [];
+
+const removeAccents = (text) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+
+/** Each word follows a space, so that `includes(' ' + prefix)` tests the start of every word. */
+const joinWords = (words) => ` ${words.join(' ')} `;
+
+/** "22", "upn", or "brn" and "brown" */
+function getRouteWords(route) {
+  const shortName = splitWords(route.shortName).join('');
+  return route.mode === 'rail' ? `${shortName} ${splitWords(route.longName)[0]}` : shortName;
+}
+
+/** The id without its agency: the number on a bus sign, or a Metra code such as "otc". */
+const getStopCode = (stop) => stop.id.slice(stop.id.indexOf(':') + 1).toLowerCase();
+
+/** Returns the searchable text of every stop. It takes too long to repeat at a keystroke. */
+export function createSearchIndex(catalog) {
+  const wordsByRouteId = new Map(catalog.routes.map((route) => [route.id, getRouteWords(route)]));
+
+  return catalog.getAllStops().map((stop) => {
+    const nameText = joinWords(splitWords(stop.name));
+    const routeText = joinWords(stop.routeIds.map((routeId) => wordsByRouteId.get(routeId)));
+    const code = stop.mode === 'rail' ? null : getStopCode(stop);
+    return {
+      stop,
+      code,
+      nameText,
+      routeText,
+      allText: `${nameText}${routeText}${stop.direction?.toLowerCase() ?? ''}`,
+    };
+  });
+}
+
+/** Returns the index ordered by distance from `point`, which searchStops then preserves. */
+export function sortSearchIndex(index, point) {
+  const distances = index.map(({ stop }) => getDistanceMeters(point, stop));
+  return [...index.keys()]
+    .sort((a, b) => distances[a] - distances[b])
+    .map((position) => index[position]);
+}
+
+/** The last word may be an optional one that is half typed, as in "clark an". */
+function getRequiredWords(words) {
+  const isOptional = (word, index) =>
+    OPTIONAL_WORDS.some((optionalWord) =>
+      index > 0 && index === words.length - 1
+        ? optionalWord.startsWith(word)
+        : optionalWord === word,
+    );
+  const requiredWords = words.filter((word, index) => !isOptional(word, index));
+  return requiredWords.length > 0 ? requiredWords : words;
+}
+
+function findMatches(index, words) {
+  const requiredWords = getRequiredWords(words);
+  const prefixes = requiredWords.map((word) => ` ${word}`);
+  const phrase = ` ${words.filter((word) => word !== 'and' && word !== 'at').join(' ')}`;
+  const code = requiredWords.join('');
+  const routeWord = ` ${code} `;
+  const hasEveryPrefix = (text) => prefixes.every((prefix) => text.includes(prefix));
+
+  function getRank({ stop, nameText, routeText }) {
+    const isInName = hasEveryPrefix(nameText);
+    if (isInName && stop.mode !== 'bus')
+      return nameText.startsWith(phrase) ? RANKS.stationPrefix : RANKS.stationWords;
+    if (routeText.includes(routeWord)) return RANKS.route;
+    if (!isInName) return RANKS.keywords;
+    return nameText.startsWith(phrase) ? RANKS.stopPrefix : RANKS.stopWords;
+  }
+
+  const stopsByRank = Object.values(RANKS).map(() => []);
+  const [firstPrefix] = prefixes;
+  for (const entry of index) {
+    if (entry.code === code) stopsByRank[RANKS.stopNumber].push(entry.stop);
+    else if (entry.allText.includes(firstPrefix) && hasEveryPrefix(entry.allText))
+      stopsByRank[getRank(entry)].push(entry.stop);
+  }
+  return stopsByRank
+    .flatMap((stops) => stops.slice(0, MAX_RESULT_COUNT))
+    .slice(0, MAX_RESULT_COUNT);
+}
+
+/** Riders split names that the feed joins: "o hare", "la salle", "up n". */
+function findJoinedMatches(index, words) {
+  for (let position = 0; position < words.length - 1; position++) {
+    const joinedWords = [
+      ...words.slice(0, position),
+      words[position] + words[position + 1],
+      ...words.slice(position + 2),
+    ];
+    const matches = findMatches(index, joinedWords);
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
+/** Returns the stops that match a name in any word order, a route or a stop number, best first. */
+export function searchStops(index, query) {
+  const words = splitWords(removeAccents(query));
+  if (words.length === 0) return [];
+  const matches = findMatches(index, words);
+  return matches.length > 0 ? matches : findJoinedMatches(index, words);
+}

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { isFilterActive } from '../domain/boardFilter.js';
+import { createBoardTargets, hasNothingCatchable, orderBoards } from '../domain/boardLayout.js';
+import { findBoardStops, isInRegion } from '../domain/nearbySet.js';
+import { describePoint } from '../domain/placeNames.js';
+import { refreshAlerts } from '../store/alerts/alertsSlice.js';
+import { selectSettings } from '../store/boards/settingsSlice.js';
+import { useBoardFilter } from './useBoardFilter.js';
+import { useFavorites } from './useFavorites.js';
+import { useOrigin } from './useOrigin.js';
+import { useStopBoards } from './useStopBoards.js';
+import { useStopCatalog } from './useStopCatalog.js';
+
+const NO_STOPS = { nearby: [], farther: [], hasCloseStop: false };
+
+/** Returns why the board lacks its nearby stops, or null when it does not. */
+function getEmptyReason({ origin, filter, stopSet, boards }) {
+  if (!origin.anchor) return origin.status;
+  if (!isInRegion(origin.anchor)) return 'outOfRegion';
+  if (filter.board === 'nearby' && !stopSet.hasCloseStop) return 'noCloseStop';
+  return isFilterActive(filter) && (boards.length === 0 || hasNothingCatchable(boards))
+    ? 'filtered'
+    : null;
+}
+
+function getPlaceText(catalog, { anchor, isManual, name }) {
+  if (!anchor) return null;
+  if (isManual) return `from ${name ?? 'your chosen point'}`;
+  const nearestName = describePoint(catalog, anchor);
+  return nearestName && `near ${nearestName}`;
+}
+
+/** Everything that the 'nearby' or 'metra' board shows, kept current while it is visible. */
+export function useBoard(board) {
+  const dispatch = useDispatch();
+  const catalog = useStopCatalog();
+  const origin = useOrigin();
+  const favorites = useFavorites();
+  const { filter, sort } = useBoardFilter(board);
+  const { walkSpeedMps } = useSelector(selectSettings);
+  const { anchor, isManual, name } = origin;
+
+  const stopSet = useMemo(
+    () =>
+      anchor && isInRegion(anchor)
+        ? findBoardStops(catalog, anchor, { filter, walkSpeedMps })
+        : NO_STOPS,
+    [anchor, catalog, filter, walkSpeedMps],
+  );
+  const targets = useMemo(
+    () => createBoardTargets({ catalog, stopSet, favorites, filter }),
+    [catalog, favorites, filter, stopSet],
+  );
+  const { boards, connection } = useStopBoards(targets, {
+    sort,
+    catchableOnly: filter.catchableOnly,
+  });
+
+  function refresh() {
+    // The banner keeps its last alerts after a failure, and the departures report the outage.
+    dispatch(refreshAlerts()).catch(() => {});
+    return connection.refresh();
+  }
+
+  return {
+    origin,
+    placeText: useMemo(
+      () => getPlaceText(catalog, { anchor, isManual, name }),
+      [anchor, catalog, isManual, name],
+    ),
+    boards: useMemo(() => orderBoards(boards, sort), [boards, sort]),
+    emptyReason: getEmptyReason({ origin, filter, stopSet, boards }),
+    connection: { ...connection, refresh },
+    alertScope: {
+      stopIds: targets.map(({ stop }) => stop.id),
+      routeIds: [
+        ...new Set(
+          targets.flatMap(({ stop, routeIds }) =>
+            stop.routeIds.filter((id) => !routeIds || routeIds.includes(id)),
+          ),
+        ),
+      ],
+    },
+  };
+}
