@@ -172,6 +172,22 @@ describe('stop times', () => {
     expect(await api.getDepartures('cta:40002')).toEqual([]);
     expect(await api.getTrip(BUS_ID)).toEqual(expectedTrip);
   });
+
+  test("a feed that still has the previous timetable's trip ids joins by start time", async () => {
+    const cta = createCtaTables([createBusTrip('renamed', '12:00')]);
+    const update = createTripUpdate({ ...BUS, startTime: '12:00:00' }, [['3', '12:23']]);
+    const api = await startWithFeeds('12:15', { ctaTrips: [update] }, { cta });
+
+    expect(await api.getDepartures('cta:3')).toMatchObject([{ tripId: BUS_ID, realtime: true }]);
+  });
+
+  test('a start time that fits two trips joins neither', async () => {
+    const cta = createCtaTables([createBusTrip('a', '12:00'), createBusTrip('b', '12:00')]);
+    const update = createTripUpdate({ ...BUS, startTime: '12:00:00' }, [['3', '12:23']]);
+    const api = await startWithFeeds('12:15', { ctaTrips: [update] }, { cta });
+
+    expect((await api.getTrip(BUS_ID)).updatedAt).toBeNull();
+  });
 });
 
 describe('vehicle', () => {

@@ -6,7 +6,7 @@ import { findPublicStop } from './matchStops.js';
 /** With no start_date, the id's date changes at 3 a.m., when the fewest trips are running. */
 const DATE_CHANGE_OFFSET_MS = 3 * HOUR_MS;
 
-/** Returns `{ id, route, trainNumber }` for a live trip that the timetable lacks, or null. */
+/** Returns the identity of a live trip that the timetable lacks, or null. */
 export function identifyAddedTrip(timetable, { trip, vehicleId }, feedTime) {
   const { agencyId } = timetable;
   const route =
@@ -25,6 +25,7 @@ export function identifyAddedTrip(timetable, { trip, vehicleId }, feedTime) {
     id: formatTripId({ agencyId, date, gtfsRouteId: route.gtfsId, key }),
     route,
     trainNumber,
+    gtfsTripId: trip.gtfsTripId,
   };
 }
 
@@ -56,7 +57,7 @@ function getEarlierVisits(previousInstance, firstGtfsStopId) {
 /** Builds a trip instance whose schedule is its own predictions, or returns null without any. */
 export function createAddedInstance(
   timetable,
-  { id, route, trainNumber },
+  { id, route, trainNumber, gtfsTripId },
   stopUpdates,
   previousInstance,
 ) {
@@ -86,6 +87,7 @@ export function createAddedInstance(
     canAlight: visits.map((_, position) => position > 0),
     expressFlags: null,
     tripCount: 1,
+    gtfsTripIds: [gtfsTripId],
     shapeIds: [template?.shapeIds[0] ?? null],
     times: visits.map(({ time }) => (time - dayStart) / SECOND_MS),
   };

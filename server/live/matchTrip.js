@@ -6,22 +6,38 @@ import { formatTripId, getScheduledEnd, getScheduledTime } from '../timetable/se
 const MAX_SCHEDULE_DISTANCE_MS = 12 * HOUR_MS;
 const MAX_START_DATE_DISTANCE_MS = 3 * DAY_MS;
 
-function findOnDay(timetable, { gtfsTripId, gtfsRouteId }, serviceDay) {
+function findByTripId(timetable, { gtfsTripId }, serviceDay) {
   const pattern = timetable.getTripPattern(gtfsTripId);
-  const column = pattern?.gtfsTripIds.indexOf(gtfsTripId);
-  const exactMatch =
-    pattern && serviceDay.getInstances(pattern).find((trip) => trip.column === column);
-  if (exactMatch || timetable.agencyId !== 'metra') return exactMatch ?? null;
+  if (!pattern) return null;
+  const column = pattern.gtfsTripIds.indexOf(gtfsTripId);
+  return serviceDay.getInstances(pattern).find((instance) => instance.column === column) ?? null;
+}
 
-  // Metra's live id can have another calendar suffix, or another format, than the timetable's.
-  const routeKey = gtfsRouteId ?? gtfsTripId.split('_')[0];
-  const tripId = formatTripId({
-    agencyId: timetable.agencyId,
-    date: serviceDay.date,
-    gtfsRouteId: routeKey,
-    key: getTrainNumber(gtfsTripId),
-  });
-  return timetable.getInstance(tripId);
+/** Metra's live id can have another calendar suffix, or another format, than the timetable's. */
+function findByTrainNumber(timetable, { gtfsTripId, gtfsRouteId }, { date }) {
+  const key = getTrainNumber(gtfsTripId);
+  const route = gtfsRouteId ?? gtfsTripId.split('_')[0];
+  return timetable.getInstance(formatTripId({ agencyId: 'metra', date, gtfsRouteId: route, key }));
+}
+
+/**
+ * CTA's trip ids change between timetable versions, and the live feed can switch at another moment
+ * than this server. The route and start time then identify the trip, if only one trip fits.
+ */
+function findByStartTime(timetable, trip, serviceDay) {
+  if (trip.isExtra || trip.startSeconds === null) return null;
+  const candidates = timetable
+    .getRoutePatterns(`${timetable.agencyId}:${trip.gtfsRouteId}`)
+    .filter(({ directionId }) => trip.directionId === null || trip.directionId === directionId)
+    .filter(({ gtfsStopIds }) => trip.gtfsStopId === null || gtfsStopIds.includes(trip.gtfsStopId))
+    .flatMap((pattern) => serviceDay.getInstances(pattern))
+    .filter(({ pattern, column }) => pattern.times[column] === trip.startSeconds);
+  return candidates.length === 1 ? candidates[0] : null;
+}
+
+function findOnDay(timetable, trip, serviceDay) {
+  const findFallback = timetable.agencyId === 'metra' ? findByTrainNumber : findByStartTime;
+  return findByTripId(timetable, trip, serviceDay) ?? findFallback(timetable, trip, serviceDay);
 }
 
 function getScheduleDistance(instance, time) {

@@ -20,7 +20,7 @@ export async function mergePositions({ timetable, encodedEntities, feedTime, pre
     if (!trip) return;
 
     // Only L positions name the next stop, and an L trip never serves a platform twice.
-    const nextPosition = instance?.pattern.gtfsStopIds.indexOf(report.nextGtfsStopId) ?? -1;
+    const nextPosition = instance?.pattern.gtfsStopIds.indexOf(report.trip.gtfsStopId) ?? -1;
     const endTime = Math.max(feedTime, instance ? getScheduledEnd(instance) : 0);
     vehicles.set(trip.id, {
       tripId: trip.id,

@@ -60,7 +60,7 @@ export async function mergeTripUpdates({ agency, timetable, encodedEntities, fee
   const liveTrips = new Map();
   const detouredTripIds = new Set();
   await forEachEntity(encodedEntities, (entity) => {
-    const update = parseTripUpdate(entity);
+    const update = parseTripUpdate(entity, feedTime);
     const instance = update && resolveInstance(timetable, update, previous, feedTime);
     if (!instance) return;
     // A feed can repeat a detoured trip in its unmodified form, for older consumers.

@@ -19,9 +19,11 @@ function findTrackedModes(timetable, liveTrips, feedTime) {
 }
 
 /** Returns the boardings that no timetable pattern has: an added trip's, and a detour's. */
-function getUnscheduledBoardings({ instance, times, detourStops }) {
+function getUnscheduledBoardings(timetable, { instance, times, detourStops, missingSince }) {
   if (!instance.isAdded) return detourStops;
-  const { stopIds, canBoard } = instance.pattern;
+  const { stopIds, canBoard, gtfsTripIds } = instance.pattern;
+  // A newer timetable has the trip, which now runs under its scheduled id.
+  if (missingSince !== null && timetable.getTripPattern(gtfsTripIds[0])) return [];
   return stopIds
     .map((stopId, position) => ({ stopId, time: times[position], position }))
     .filter(({ time, position }) => canBoard[position] && !Number.isNaN(time));
@@ -33,7 +35,7 @@ export function createTripIndex({ agency, timetable, liveTrips, feedTime }) {
   const unscheduledByStopId = new Map();
   for (const liveTrip of liveTrips.values()) {
     appendToGroup(liveTripsByPattern, liveTrip.instance.pattern, liveTrip);
-    for (const boarding of getUnscheduledBoardings(liveTrip)) {
+    for (const boarding of getUnscheduledBoardings(timetable, liveTrip)) {
       appendToGroup(unscheduledByStopId, boarding.stopId, { ...boarding, liveTrip });
     }
   }

@@ -1,12 +1,11 @@
 import { parseNumber } from './parseTables.js';
+import { parseGtfsTime } from './serviceDates.js';
 
 export const NO_TIME = -1;
 export const NO_PICKUP = 1;
 export const NO_DROP_OFF = 2;
 
-const NOT_AVAILABLE = '1';
 const INITIAL_CAPACITY = 1 << 12;
-const GTFS_TIME = /^(\d{1,2}):([0-5]\d):([0-5]\d)$/;
 
 /** Memoizes `getValue` by text, since a feed repeats each time and headsign thousands of times. */
 function memoize(getValue) {
@@ -23,9 +22,17 @@ function memoize(getValue) {
 
 function parseTime(text) {
   if (text === '') return NO_TIME;
-  const match = GTFS_TIME.exec(text);
-  if (!match) throw new Error(`the time "${text}" is not HH:MM:SS`);
-  return match[1] * 3600 + match[2] * 60 + Number(match[3]);
+  const seconds = parseGtfsTime(text);
+  if (seconds === null) throw new Error(`the time "${text}" is not HH:MM:SS`);
+  return seconds;
+}
+
+/** Reads pickup_type or drop_off_type. Types 2 and 3, such as a flag stop, are served on request. */
+function isUnavailable(type) {
+  if (type === '0' || type === '') return false;
+  if (!/^\s*[0-3]?\s*$/.test(type))
+    throw new Error(`the pickup or drop-off type "${type}" is not 0 to 3`);
+  return type.trim() === '1';
 }
 
 function parseSequence(text) {
@@ -95,8 +102,8 @@ export async function parseStopTimes(archive, { trips, stops }) {
       table.times[rowCount] = getTime(row[columns.departure_time] || row[columns.arrival_time]);
       table.headsignIndexes[rowCount] = getHeadsignIndex(getOptional(row, columns.stop_headsign));
       table.restrictions[rowCount] =
-        (getOptional(row, columns.pickup_type) === NOT_AVAILABLE ? NO_PICKUP : 0) |
-        (getOptional(row, columns.drop_off_type) === NOT_AVAILABLE ? NO_DROP_OFF : 0);
+        (isUnavailable(getOptional(row, columns.pickup_type)) ? NO_PICKUP : 0) |
+        (isUnavailable(getOptional(row, columns.drop_off_type)) ? NO_DROP_OFF : 0);
       rowCount += 1;
     };
   });

@@ -2,6 +2,7 @@ import { inferSchema, initParser } from 'udsv';
 
 const MAX_LINE_LENGTH = 100_000;
 const LINE_BREAK = /\r\n|\r|\n/;
+const FIRST_LINE = /^[^\r\n]*(\r\n|\r|\n)/;
 
 /** Yields the text in blocks of whole lines. GTFS allows no line break inside a value. */
 async function* readLineBlocks(stream) {
@@ -21,14 +22,15 @@ async function* readLineBlocks(stream) {
 
 function countLines(block, lineBreak) {
   const terminator = lineBreak.at(-1);
-  let lineCount = block.endsWith(terminator) ? 0 : 1;
+  let lineCount = 0;
   let index = -1;
   while ((index = block.indexOf(terminator, index + 1)) !== -1) lineCount += 1;
   return lineCount;
 }
 
 function createBlockParser(firstBlock) {
-  const schema = inferSchema(firstBlock, { col: ',', encl: '"', trim: true, header: () => [] }, 1);
+  const [headerLine] = firstBlock.match(FIRST_LINE);
+  const schema = inferSchema(headerLine, { col: ',', encl: '"', trim: true, header: () => [] });
   const parser = initParser(schema);
 
   function parseLine(line) {
@@ -39,8 +41,10 @@ function createBlockParser(firstBlock) {
 
   return function parseBlock(block) {
     const rows = parser.stringArrs(block);
-    if (block.endsWith(schema.row) && rows.length === countLines(block, schema.row)) return rows;
-    // udsv joins a short line to the next one, so such a block is parsed line by line.
+    const hasOtherLineBreak =
+      !block.endsWith(schema.row) || (schema.row === '\n' && block.includes('\r'));
+    if (!hasOtherLineBreak && rows.length === countLines(block, schema.row)) return rows;
+    // udsv expects one kind of line break, and joins a short line to the next one without an error.
     return block
       .split(LINE_BREAK)
       .filter((line) => line.trim() !== '')

@@ -18,6 +18,12 @@ export function parseGtfsDate(text) {
   return Number.isInteger(dayNumber) && toDate(dayNumber) === date ? dayNumber : null;
 }
 
+/** Returns the seconds of an 'HH:MM:SS' time, which can be past 24:00, or null if it is not one. */
+export function parseGtfsTime(text) {
+  const match = /^(\d{1,2}):([0-5]\d):([0-5]\d)$/.exec(text);
+  return match && match[1] * 3600 + match[2] * 60 + Number(match[3]);
+}
+
 /** Returns the calendar date in Chicago at an instant. */
 export function getChicagoDate(epochMs) {
   return new TZDate(epochMs, TIME_ZONE).toISOString().slice(0, 10);
