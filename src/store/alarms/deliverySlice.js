@@ -1,5 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { DAY_MS } from '../../config/constants.js';
+import { selectNow } from '../appSlice.js';
+
+/** Neither system says when it withholds the periodic task, so this long without a run counts as that. */
+const BACKGROUND_OVERDUE_MS = 3 * DAY_MS;
 
 /** The rider's choices for notifications and the lock screen, and what the system allows. */
 export const deliverySlice = createSlice({
@@ -42,6 +47,12 @@ export const persistedDelivery = {
 export const { deliveryChanged } = deliverySlice.actions;
 
 export const { selectDelivery, selectCanNotify } = deliverySlice.selectors;
+
+export function selectIsBackgroundBlocked(state) {
+  const { backgroundActiveAt, isBackgroundAvailable } = selectDelivery(state);
+  if (backgroundActiveAt === null) return false;
+  return !isBackgroundAvailable || selectNow(state) - backgroundActiveAt > BACKGROUND_OVERDUE_MS;
+}
 
 export const requestNotificationPermission = () => async (dispatch, _getState, services) => {
   const notificationPermission = await services.notifications.requestPermission();

@@ -111,6 +111,12 @@ function addDeliveryListeners(startListening) {
     effect: (_action, { dispatch }) => dispatch(syncLockScreen()),
   });
 
+  // Android's lock screen trip is a notification.
+  startListening({
+    predicate: whenChanged(selectCanNotify),
+    effect: (_action, { dispatch }) => dispatch(syncLockScreen({ force: true })),
+  });
+
   // The rider may have changed a system setting. Android also drops alarms on a force stop, and
   // makes one exact only when it is scheduled again.
   startListening({

@@ -46,7 +46,14 @@ export const persistedWidgets = {
 
 const { widgetTimetablesFetched } = widgetsSlice.actions;
 
-export const { selectWidgetTimetables } = widgetsSlice.selectors;
+const { selectWidgetTimetables } = widgetsSlice.selectors;
+
+/** The stored part of buildWidgetTimeline's input. */
+export const selectWidgetData = (state) => ({
+  favorites: selectFavorites(state),
+  entriesByStopId: selectEntriesByStopId(state),
+  timetablesByStopId: selectWidgetTimetables(state),
+});
 
 const fetchTimetables = (stopIds, now) => async (dispatch) => {
   const startTimes = Array.from({ length: WINDOW_COUNT }, (_, index) =>
@@ -79,10 +86,8 @@ export const publishWidgets = () => (_dispatch, getState, services) => {
   const state = getState();
   const now = services.clock.now();
   const data = {
+    ...selectWidgetData(state),
     isPremium: selectIsPremium(state, now),
-    favorites: selectFavorites(state),
-    entriesByStopId: selectEntriesByStopId(state),
-    timetablesByStopId: selectWidgetTimetables(state),
     catalog: getStopCatalog(services),
   };
   return services.widgets.publish(buildWidgetTimeline(data, now));

@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme.js';
+
+/** Wraps chips onto as many lines as they need. */
+const ChipGroup = ({ label, role = 'radiogroup', children }) => (
+  <View role={role} aria-label={label} style={styles.group}>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
+
+export default ChipGroup;
