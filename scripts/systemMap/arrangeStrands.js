@@ -23,7 +23,7 @@ const smooth = (values) =>
 
 /** Returns, for each sample of a path, the parallel sample of another line or null. */
 function matchLine(path, index) {
-  const matches = path.samples.map(index.findParallel);
+  const matches = path.samples.map((sample) => index.findParallel(sample));
   for (const { start, end } of groupRuns(matches.map(Boolean))) {
     if (end - start < MIN_SHARED_SAMPLES) matches.fill(null, start, end);
   }

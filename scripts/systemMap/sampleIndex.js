@@ -16,7 +16,7 @@ export function createSampleIndex(radius) {
     cells.get(key).push(sample);
   }
 
-  function findParallel(sample) {
+  function findParallel(sample, isExcluded = () => false) {
     let nearest = null;
     let nearestDistance = radius;
     for (const offsetX of [-radius, 0, radius]) {
@@ -25,7 +25,8 @@ export function createSampleIndex(radius) {
           const distance = getDistance(sample, other);
           if (
             distance < nearestDistance &&
-            Math.abs(getCosine(sample, other)) > MIN_PARALLEL_COSINE
+            Math.abs(getCosine(sample, other)) > MIN_PARALLEL_COSINE &&
+            !isExcluded(other)
           ) {
             nearest = other;
             nearestDistance = distance;

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 import { groupRuns, sampleLine, toPlane } from './plane.js';
-import { createSampleIndex } from './sampleIndex.js';
+import { createSampleIndex, getCosine } from './sampleIndex.js';
 
 export const SAMPLE_SPACING_METERS = 15;
 const SHAPE_TOLERANCE_METERS = 4;
@@ -35,13 +35,15 @@ function getPatternPoints(timetable, { shapeIds, stopIds }) {
 
 /** Returns the parts of a line that `index` does not hold yet, and adds them to it. */
 function claimNewParts(samples, index) {
-  const matches = [];
-  // A round trip retraces itself, so a line's samples are indexed as it goes, some way behind.
-  for (let position = 0; position < samples.length + MIN_BRANCH_SAMPLES; position += 1) {
-    if (position < samples.length) matches.push(index.findParallel(samples[position]));
-    const earlierPosition = position - MIN_BRANCH_SAMPLES;
-    if (matches[earlierPosition] === null) index.add(samples[earlierPosition]);
-  }
+  const matches = samples.map((sample, position) => {
+    // A round trip matches its own way out, but no line matches the samples that it just left.
+    const isJustBehind = (other) =>
+      getCosine(sample, other) > 0 &&
+      samples.slice(Math.max(0, position - MIN_BRANCH_SAMPLES), position).includes(other);
+    const match = index.findParallel(sample, isJustBehind);
+    if (!match) index.add(sample);
+    return match;
+  });
 
   const isEntirelyNew = matches.every((match) => match === null);
   return groupRuns(matches.map((match) => match === null))
