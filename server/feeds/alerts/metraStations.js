@@ -4,13 +4,17 @@ const EXTRA_NAMES_BY_STOP_ID = {
   'metra:MILLENNIUM': ['Michigan and Randolph'],
 };
 
-const GENERIC_WORDS = /\b(?:union pacific|station|street|st|avenue|ave|road|rd)\b/g;
+/** Without its suffix, each of these names would match ordinary words, as in "main entrance". */
+const COMMON_WORD_NAMES =
+  /\b(central|main|national|prairie|state|union|western) (?:station|street|st|avenue|ave)\b/g;
+const GENERIC_WORDS = /\b(?:station|street|st|avenue|ave|road|rd)\b/g;
 
 /** Returns the significant words of a text, with a space on both sides of each. */
 function normalizeWords(text) {
   const words = text
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, ' ')
+    .replace(COMMON_WORD_NAMES, '$1_')
     .replace(GENERIC_WORDS, '');
   return ` ${words} `.replace(/ +/g, ' ');
 }

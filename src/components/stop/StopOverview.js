@@ -11,6 +11,7 @@ import ConnectionNotice from '../board/ConnectionNotice.js';
 import DepartureRows from '../board/DepartureRows.js';
 import Card from '../common/Card.js';
 import SectionLabel from '../common/SectionLabel.js';
+import JustLeft from '../trip/JustLeft.js';
 import StopTitle from './StopTitle.js';
 import TransferNotice from './TransferNotice.js';
 
@@ -44,6 +45,7 @@ const StopOverview = ({ board, connection, transfer }) => {
       <View style={styles.status}>
         <BoardStatus connection={connection} />
       </View>
+      {!transfer && <JustLeft stopId={stop.id} />}
       {notices.length > 0 && (
         <>
           <SectionLabel>Service notices</SectionLabel>
