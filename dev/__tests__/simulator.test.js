@@ -11,7 +11,7 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 
-// The server remembers passed stops and cancellations, so each test gets trips of its own day.
+// The server keeps a cancellation after its event is removed, so each test gets trips of its own day.
 beforeEach(async () => {
   await server.control.reset();
   await server.control.updateSettings({ hasEverydayAlerts: false, hasEverydayDelays: false });

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { parseBasemapSources } from '../../scripts/basemap/basemapSources.js';
 import { buildBundledData } from '../../scripts/buildBundledData.js';
 import { writeSampleFeeds } from '../sample/writeSampleFeeds.js';
 import { writeSampleBasemap } from '../sampleBasemap/writeSampleBasemap.js';
@@ -24,10 +25,10 @@ const INPUT_PATHS = [
   'src/domain/stopList.js',
 ];
 
-export const getSources = (env) => ({
+const getSources = (env) => ({
   ctaGtfsSource: env.CTA_GTFS_SOURCE || null,
   metraGtfsSource: env.METRA_GTFS_SOURCE || null,
-  basemapSources: env.BASEMAP_SOURCES ? env.BASEMAP_SOURCES.split(',').map((s) => s.trim()) : null,
+  basemapSources: env.BASEMAP_SOURCES ? parseBasemapSources(env.BASEMAP_SOURCES) : null,
 });
 
 function listFiles(inputPath) {

@@ -1,32 +1,38 @@
 import { refreshAlerts } from '../../src/store/alerts/alertsSlice.js';
-import {
-  refreshDepartures,
-  selectEntriesByStopId,
-} from '../../src/store/boards/departuresSlice.js';
-import { refreshHolidayVehicles } from '../../src/store/holiday/holidaySlice.js';
 
 /** What the scenario panel and the end-to-end tests can make the running app do. */
 export function createAppControls({ services, store }) {
-  const runBackgroundTasks = () =>
-    Promise.all([services.tripTask.runTask(), services.backgroundRefresh.runTask()]);
+  const { clock, lifecycle, network, notifications, tripTask, backgroundRefresh } = services;
+
+  const runBackgroundTasks = () => Promise.all([tripTask.runTask(), backgroundRefresh.runTask()]);
+
+  /** A regained connection makes every visible screen poll at once. */
+  async function reconnect() {
+    network.state.set({ isOnline: false });
+    // Lets React render the offline state, which ends before it is painted.
+    await Promise.resolve();
+    network.state.set({ isOnline: true });
+  }
 
   return {
     runBackgroundTasks,
 
     setClock(reading) {
-      services.clock.setReading(reading);
-      services.notifications.deliverDue();
+      clock.setReading(reading);
+      notifications.deliverDue();
     },
 
     /** Makes the app reread the clock, its permissions and its data without waiting for a timer. */
-    refreshApp() {
-      if (!services.lifecycle.state.get().isForeground) return runBackgroundTasks();
-
-      services.lifecycle.state.set({ isForeground: true });
-      const stopIds = Object.keys(selectEntriesByStopId(store.getState()));
-      const thunks = [refreshAlerts(), refreshHolidayVehicles(), refreshDepartures(stopIds)];
-      // A scripted failure is reported by the screen's own next poll.
-      return Promise.allSettled(thunks.map((thunk) => store.dispatch(thunk)));
+    async refreshApp() {
+      if (!lifecycle.state.get().isForeground) {
+        await runBackgroundTasks();
+        return;
+      }
+      lifecycle.state.set({ isForeground: true });
+      if (!network.state.get().isOnline) return;
+      await reconnect();
+      // Alerts have a minimum age between polls. The screens report a scripted failure themselves.
+      await Promise.allSettled([store.dispatch(refreshAlerts())]);
     },
   };
 }

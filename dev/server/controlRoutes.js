@@ -5,7 +5,7 @@ import { validateRequest } from '../../server/middleware/validateRequest.js';
 import { SECOND_MS } from '../../server/timetable/serviceDates.js';
 import { eventSchema, settingsSchema } from '../simulator/scenario.js';
 
-// The server remembers which stops a vehicle has passed, so the clock only moves forward.
+// The app keeps a trip's progress and its delivered alarms, so the clock only moves forward.
 const clockSchema = z.strictObject({
   advanceMs: z.int().nonnegative().default(0),
   isPaused: z.boolean().optional(),

@@ -26,7 +26,7 @@ export const test = baseTest.extend({
   /** The lines that the server logged during the test. */
   serverLogs: ({}, provide) => provide([]),
 
-  // One for each test, because a server's clock cannot move back.
+  // One for each test, so that no clock, event or rate limit carries over.
   async devServer({ database, serverLogs, startsAt }, provide) {
     const devServer = await startDevServer({
       databaseUrl: database.url,
