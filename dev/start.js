@@ -1,5 +1,4 @@
-import { parseArgs } from 'node:util';
-
+import { parseOptions } from './launcher/options.js';
 import {
   checkDependencies,
   checkNodeVersion,
@@ -8,26 +7,17 @@ import {
   PrerequisiteError,
 } from './launcher/prerequisites.js';
 
-const { values: options } = parseArgs({
-  options: {
-    phone: { type: 'boolean', default: false },
-    'server-port': { type: 'string', default: process.env.PORT || '3000' },
-    'metro-port': { type: 'string', default: '8081' },
-  },
-});
-const serverPort = Number(options['server-port']);
-const metroPort = Number(options['metro-port']);
-
 try {
   checkNodeVersion(process.versions.node);
   checkDependencies();
   checkSources(process.env);
-  await checkPortIsFree(serverPort, '--server-port');
-  await checkPortIsFree(metroPort, '--metro-port');
+  const options = parseOptions(process.argv.slice(2), process.env);
+  await checkPortIsFree(options.serverPort, '--server-port');
+  await checkPortIsFree(options.metroPort, '--metro-port');
 
+  // Imported late, because it needs the dependencies.
   const { runPreview } = await import('./launcher/runPreview.js');
-  const isPhone = options.phone;
-  process.exitCode = await runPreview({ isPhone, serverPort, metroPort, env: process.env });
+  process.exitCode = await runPreview({ ...options, env: process.env });
 } catch (error) {
   console.error(error instanceof PrerequisiteError ? error.message : error);
   process.exitCode = 1;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { parseOptions } from '../launcher/options.js';
 import { checkNodeVersion, checkPortIsFree, checkSources } from '../launcher/prerequisites.js';
 
 test.each(['18.20.4', '20.18.3'])('Node.js %s is refused with the required version', (version) => {
@@ -28,4 +29,8 @@ test('a port in use is reported with the option that changes it', async () => {
   const check = checkPortIsFree(occupant.address().port, '--metro-port');
 
   await expect(check.finally(() => occupant.close())).rejects.toThrow('--metro-port');
+});
+
+test('a port that is not a number is refused with its option', () => {
+  expect(() => parseOptions(['--server-port', 'abc'], {})).toThrow('--server-port is "abc"');
 });

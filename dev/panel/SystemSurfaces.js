@@ -1,3 +1,5 @@
+import LockScreenPreview from '../../src/components/alarms/LockScreenPreview.js';
+import WidgetPreview from '../../src/components/alarms/WidgetPreview.js';
 import Card from '../../src/components/common/Card.js';
 import ListRow from '../../src/components/common/ListRow.js';
 import SectionLabel from '../../src/components/common/SectionLabel.js';
@@ -19,11 +21,17 @@ const SystemSurfaces = ({ preview }) => {
       <SectionLabel>Notifications</SectionLabel>
       <NotificationList preview={preview} />
       <SectionLabel>Lock screen</SectionLabel>
-      {lockScreenContent ? null : (
+      {lockScreenContent ? (
+        <LockScreenPreview content={lockScreenContent} />
+      ) : (
         <EmptyCard text="With Premium, follow a trip and turn on Lock screen." />
       )}
       <SectionLabel>Home screen widget</SectionLabel>
-      {widgetEntry ? null : <EmptyCard text="With Premium, add a favorite." />}
+      {widgetEntry ? (
+        <WidgetPreview content={widgetEntry.content} size="medium" />
+      ) : (
+        <EmptyCard text="With Premium, add a favorite." />
+      )}
       {lastShare && (
         <>
           <SectionLabel>Last shared</SectionLabel>

@@ -25,6 +25,6 @@ export async function selectStation(page, lineName, stationName) {
 /** Starts the app with location denied, and opens the point picker from Nearby. */
 export async function openPointPicker(app) {
   await app.open({ fakes: { location: { permission: 'denied' } } });
-  await app.page.getByRole('button', { name: /map/i }).click();
+  await app.page.getByRole('button', { name: 'Choose on the map' }).click();
   await expect(app.page.getByRole('heading', { name: 'Where are you starting?' })).toBeVisible();
 }

@@ -16,6 +16,10 @@ export async function watchDevice(page, serverUrl) {
   // Metro's socket would reload the app in mid-test whenever a source file is saved.
   await page.routeWebSocket(/./, () => {});
   page.on('pageerror', (error) => faults.push(`Page error: ${error.stack}`));
+  page.on('console', (message) => {
+    // Redux Toolkit catches an error in a listener and only logs it.
+    if (message.text().startsWith('listenerMiddleware/error')) faults.push(message.text());
+  });
   page.on('request', (request) => {
     if (!request.url().startsWith(`${serverUrl}/v1/`)) return;
     requests.push({ method: request.method(), url: request.url(), body: request.postData() });
