@@ -9,7 +9,8 @@ import Touchable from './Touchable.js';
 
 /**
  * A row of a grouped list. With onPress it is a control, and ends in a chevron unless `trailing`
- * is given. `leading` replaces the icon tile, which gives way to the text at large sizes.
+ * is given. At large text sizes the icon tile is omitted, and `leading`, which replaces it, moves
+ * above the title.
  */
 const ListRow = ({
   icon,
@@ -26,8 +27,9 @@ const ListRow = ({
   const { isLargeText } = useTheme();
   const content = (
     <>
-      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
+      {!isLargeText && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <View style={styles.text}>
+        {isLargeText && leading && <View style={styles.stackedLeading}>{leading}</View>}
         <AppText variant="row">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="secondary" color="secondaryText">
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  stackedLeading: { alignSelf: 'flex-start' },
   text: { flex: 1, gap: SPACING.xxs },
 });
 

@@ -35,7 +35,7 @@ const useStyles = createUseStyles(({ colors, isLargeText }) => ({
   track: {
     flexDirection: isLargeText ? 'column' : 'row',
     borderRadius: RADII.chip,
-    backgroundColor: colors.muted,
+    backgroundColor: colors.divider,
   },
   segment: {
     flex: isLargeText ? undefined : 1,

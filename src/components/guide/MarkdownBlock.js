@@ -11,7 +11,7 @@ import MarkdownTable from './MarkdownTable.js';
 const MarkdownBlock = ({ token }) => {
   if (token.type === 'heading') {
     return (
-      <AppText isHeading variant="countdown" style={styles.heading}>
+      <AppText isHeading variant="countdown" maxScale={1.8} style={styles.heading}>
         {token.text}
       </AppText>
     );

@@ -101,7 +101,7 @@ const useStyles = createUseStyles(({ fontScale }) => ({
     paddingVertical: SPACING.md,
   },
   textCell: { flex: 1 },
-  numberCell: { width: 56 * fontScale, textAlign: 'right' },
+  numberCell: { width: 60 * fontScale, textAlign: 'right' },
   stackedRow: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   pair: { flexDirection: 'row', gap: SPACING.md },
   pairValue: { flex: 1, textAlign: 'right' },

@@ -87,7 +87,7 @@ export function getSymbolGroups({ getRoute }) {
   ];
   const alerts = Object.entries(ALERT_EFFECTS).map(([effect, { name, icon, tone }]) => ({
     symbol: <IconTile icon={icon} tone={tone} />,
-    title: name,
+    title: effect === 'elevator_outage' ? 'Elevator out' : name,
     subtitle: ALERT_EXPLANATIONS[effect],
   }));
   const trips = [

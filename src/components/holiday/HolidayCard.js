@@ -9,7 +9,7 @@ import Icon from '../common/Icon.js';
 import Touchable from '../common/Touchable.js';
 
 /** The red card that leads to the holiday service screen while a vehicle is running. */
-const HolidayCard = ({ title, subtitle }) => {
+const HolidayCard = ({ title, subtitle, style }) => {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ const HolidayCard = ({ title, subtitle }) => {
     <Touchable
       label={`${title}, ${subtitle}`}
       onPress={() => navigation.navigate('HolidayService')}
-      style={styles.card}
+      style={[styles.card, style]}
     >
       {!isLargeText && <Icon icon={Snowflake} color="onHoliday" size={22} style={styles.tile} />}
       <View style={styles.text}>

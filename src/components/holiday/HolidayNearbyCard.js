@@ -6,7 +6,7 @@ import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import HolidayCard from './HolidayCard.js';
 
 /** Shows the nearest holiday vehicle within a mile of `point`, which stays on the device. */
-const HolidayNearbyCard = ({ point }) => {
+const HolidayNearbyCard = ({ point, style }) => {
   const catalog = useStopCatalog();
   const { vehicles } = useHolidayVehicles();
   const [nearest] = point ? findNearbyHolidayVehicles(vehicles, point) : [];
@@ -16,6 +16,7 @@ const HolidayNearbyCard = ({ point }) => {
   const miles = Math.max(distanceMeters / METERS_PER_MILE, 0.1).toFixed(1);
   return (
     <HolidayCard
+      style={style}
       title={`The ${HOLIDAY_VEHICLE_NAMES[vehicle.kind]} is close by`}
       subtitle={`${miles} mi away on the ${getSpokenRouteName(catalog.getRoute(vehicle.routeId))}`}
     />
