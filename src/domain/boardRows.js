@@ -18,11 +18,13 @@ function omitEarlierMisses(times) {
   return reachableIndex > 1 ? times.slice(reachableIndex - 1) : times;
 }
 
-/** Returns up to maxCount consecutive times, which include the first plannable one. */
+/** Returns the first maxCount times. The last gives way if the first plannable one would be hidden. */
 function selectVisibleTimes(allTimes, maxCount) {
   const times = omitEarlierMisses(allTimes);
-  const startIndex = Math.max(0, times.findIndex(isPlannable) - maxCount + 1);
-  return times.slice(startIndex, startIndex + maxCount);
+  const plannableIndex = times.findIndex(isPlannable);
+  return plannableIndex < maxCount
+    ? times.slice(0, maxCount)
+    : [...times.slice(0, maxCount - 1), times[plannableIndex]];
 }
 
 function createRow(key, allTimes, maxTimeCount) {
@@ -47,12 +49,13 @@ export function buildRouteRows(times, { windowEndsAt, routeOrder, maxTimeCount }
 
 /**
  * Returns one row a train, in departure order. A line and direction with no catchable train up to
- * windowEndsAt adds its next one.
+ * windowEndsAt adds its next one. Each shows at most one missed train.
  */
 export function buildTrainRows(times, { windowEndsAt }) {
   return [...groupBy(times, getDirectionKey).values()]
     .flatMap((lineTimes) => {
       const firstCatchableTime = lineTimes.find(isCatchable);
+      if (lineTimes.every(isMissed)) return [lineTimes[0]];
       return omitEarlierMisses(lineTimes).filter(
         (time) => time.departsAt <= windowEndsAt || time === firstCatchableTime,
       );

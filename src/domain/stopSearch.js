@@ -2,6 +2,12 @@ import { getDistanceMeters } from '../utils/geometry.js';
 
 const MAX_RESULT_COUNT = 40;
 
+/** Lower than MAX_RESULT_COUNT, so that a long route leaves room for the stop with its number. */
+const MAX_RANK_RESULT_COUNT = 30;
+
+/** Each retry with two words joined scans the whole index. */
+const MAX_JOINED_WORD_COUNT = 4;
+
 /** Words that riders add and stop names mostly omit. A query need not match them. */
 const OPTIONAL_WORDS =
   'and at the of street st avenue ave road rd boulevard blvd drive dr station stop line route bus train l el metra cta'.split(
@@ -10,13 +16,14 @@ const OPTIONAL_WORDS =
 
 /** From the best kind of match to the worst. Within one, nearer stops come first. */
 const RANKS = {
-  stopNumber: 0,
+  stationName: 0,
   stationPrefix: 1,
   stationWords: 2,
   route: 3,
-  stopPrefix: 4,
-  stopWords: 5,
-  keywords: 6,
+  code: 4,
+  stationKeywords: 5,
+  stopPrefix: 6,
+  stopKeywords: 7,
 };
 
 /** "O’Hare" gives ["ohare"], and "Clark/Lake" gives ["clark", "lake"]. */
@@ -78,36 +85,58 @@ function getRequiredWords(words) {
   return requiredWords.length > 0 ? requiredWords : words;
 }
 
-function findMatches(index, words) {
+function parseQuery(words) {
   const requiredWords = getRequiredWords(words);
-  const prefixes = requiredWords.map((word) => ` ${word}`);
-  const phrase = ` ${words.filter((word) => word !== 'and' && word !== 'at').join(' ')}`;
   const code = requiredWords.join('');
-  const routeWord = ` ${code} `;
-  const hasEveryPrefix = (text) => prefixes.every((prefix) => text.includes(prefix));
+  return {
+    code,
+    routeWord: joinWords([code]),
+    nameText: joinWords(requiredWords),
+    phrase: ` ${words.filter((word) => word !== 'and' && word !== 'at').join(' ')}`,
+    prefixes: requiredWords.map((word) => ` ${word}`),
+  };
+}
 
-  function getRank({ stop, nameText, routeText }) {
-    const isInName = hasEveryPrefix(nameText);
-    if (isInName && stop.mode !== 'bus')
-      return nameText.startsWith(phrase) ? RANKS.stationPrefix : RANKS.stationWords;
-    if (routeText.includes(routeWord)) return RANKS.route;
-    if (!isInName) return RANKS.keywords;
-    return nameText.startsWith(phrase) ? RANKS.stopPrefix : RANKS.stopWords;
+function hasEveryPrefix(text, prefixes) {
+  for (const prefix of prefixes) if (!text.includes(prefix)) return false;
+  return true;
+}
+
+/** Returns one of RANKS, or null when the entry does not match. */
+function getRank({ stop, code, nameText, routeText, allText }, query) {
+  const isStation = stop.mode !== 'bus';
+  if (isStation && hasEveryPrefix(nameText, query.prefixes)) {
+    if (nameText === query.nameText) return RANKS.stationName;
+    return nameText.startsWith(query.phrase) ? RANKS.stationPrefix : RANKS.stationWords;
   }
+  if (routeText.includes(query.routeWord)) return RANKS.route;
+  if (code === query.code) return RANKS.code;
+  if (!hasEveryPrefix(allText, query.prefixes)) return null;
+  if (isStation) return RANKS.stationKeywords;
+  return nameText.startsWith(query.phrase) ? RANKS.stopPrefix : RANKS.stopKeywords;
+}
 
+function findMatches(index, words) {
+  const query = parseQuery(words);
+  const [firstPrefix] = query.prefixes;
   const stopsByRank = Object.values(RANKS).map(() => []);
-  const [firstPrefix] = prefixes;
+  const prefixMatches = stopsByRank[RANKS.stopPrefix];
   for (const entry of index) {
-    if (entry.code === code) stopsByRank[RANKS.stopNumber].push(entry.stop);
-    else if (entry.allText.includes(firstPrefix) && hasEveryPrefix(entry.allText))
-      stopsByRank[getRank(entry)].push(entry.stop);
+    // These tests rule out most entries cheaply. One letter starts a word in half of all bus stops,
+    // so once enough match by name, only a route or a stop number can still rank higher.
+    const isOutranked = prefixMatches.length >= MAX_RANK_RESULT_COUNT && entry.stop.mode === 'bus';
+    const mayMatch = isOutranked
+      ? entry.routeText.includes(query.routeWord)
+      : entry.allText.includes(firstPrefix);
+    const rank = mayMatch || entry.code === query.code ? getRank(entry, query) : null;
+    if (rank !== null) stopsByRank[rank].push(entry.stop);
   }
   return stopsByRank
-    .flatMap((stops) => stops.slice(0, MAX_RESULT_COUNT))
+    .flatMap((stops) => stops.slice(0, MAX_RANK_RESULT_COUNT))
     .slice(0, MAX_RESULT_COUNT);
 }
 
-/** Riders split names that the feed joins: "o hare", "la salle", "up n". */
+/** Riders split names that the feed joins: "o hare", "mc cormick". */
 function findJoinedMatches(index, words) {
   for (let position = 0; position < words.length - 1; position++) {
     const joinedWords = [
@@ -126,5 +155,7 @@ export function searchStops(index, query) {
   const words = splitWords(removeAccents(query));
   if (words.length === 0) return [];
   const matches = findMatches(index, words);
-  return matches.length > 0 ? matches : findJoinedMatches(index, words);
+  return matches.length > 0 || words.length > MAX_JOINED_WORD_COUNT
+    ? matches
+    : findJoinedMatches(index, words);
 }

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { isFilterActive } from '../domain/boardFilter.js';
 import { createBoardTargets, hasNothingCatchable, orderBoards } from '../domain/boardLayout.js';
 import { findBoardStops, isInRegion } from '../domain/nearbySet.js';
 import { describePoint } from '../domain/placeNames.js';
-import { refreshAlerts } from '../store/alerts/alertsSlice.js';
 import { selectSettings } from '../store/boards/settingsSlice.js';
 import { useBoardFilter } from './useBoardFilter.js';
 import { useFavorites } from './useFavorites.js';
@@ -24,22 +23,21 @@ function getEmptyReason({ origin, filter, stopSet, boards }) {
     : null;
 }
 
-function getPlaceText(catalog, { anchor, isManual, name }) {
-  if (!anchor) return null;
+function getPlaceText(catalog, { anchor, isManual, name, status }) {
+  if (!anchor) return status === 'locating' ? 'finding your location…' : 'no starting point';
   if (isManual) return `from ${name ?? 'your chosen point'}`;
   const nearestName = describePoint(catalog, anchor);
-  return nearestName && `near ${nearestName}`;
+  return nearestName ? `near ${nearestName}` : 'from your location';
 }
 
 /** Everything that the 'nearby' or 'metra' board shows, kept current while it is visible. */
 export function useBoard(board) {
-  const dispatch = useDispatch();
   const catalog = useStopCatalog();
   const origin = useOrigin();
   const favorites = useFavorites();
   const { filter, sort } = useBoardFilter(board);
   const { walkSpeedMps } = useSelector(selectSettings);
-  const { anchor, isManual, name } = origin;
+  const { anchor, isManual, name, status } = origin;
 
   const stopSet = useMemo(
     () =>
@@ -57,21 +55,15 @@ export function useBoard(board) {
     catchableOnly: filter.catchableOnly,
   });
 
-  function refresh() {
-    // The banner keeps its last alerts after a failure, and the departures report the outage.
-    dispatch(refreshAlerts()).catch(() => {});
-    return connection.refresh();
-  }
-
   return {
     origin,
     placeText: useMemo(
-      () => getPlaceText(catalog, { anchor, isManual, name }),
-      [anchor, catalog, isManual, name],
+      () => getPlaceText(catalog, { anchor, isManual, name, status }),
+      [anchor, catalog, isManual, name, status],
     ),
     boards: useMemo(() => orderBoards(boards, sort), [boards, sort]),
     emptyReason: getEmptyReason({ origin, filter, stopSet, boards }),
-    connection: { ...connection, refresh },
+    connection,
     alertScope: {
       stopIds: targets.map(({ stop }) => stop.id),
       routeIds: [

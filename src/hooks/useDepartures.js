@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { BOARD_REFRESH_MS } from '../config/constants.js';
-import { getScheduledEntry } from '../domain/offlineSchedule.js';
-import { isEntryStale } from '../domain/stopBoard.js';
+import { getScheduledEntry, isScheduleExpired } from '../domain/offlineSchedule.js';
+import { isEntryStale, WINDOW_MS } from '../domain/stopBoard.js';
 import { selectIsOnline } from '../store/appSlice.js';
 import { fetchStopDepartures } from '../store/boards/departuresApi.js';
 import { refreshDepartures, selectEntriesByStopId } from '../store/boards/departuresSlice.js';
@@ -58,6 +58,9 @@ export function useDepartures(requestedStopIds, { startTime } = {}) {
     function getEntry(stopId) {
       const entry = fetchedEntries[stopId];
       if (!schedule || hasCurrentTimes(entry, now)) return entry;
+      // Recent live times, even greyed, say more than an expired schedule does.
+      if (isScheduleExpired(schedule, now) && entry && now - entry.fetchedAt < WINDOW_MS)
+        return entry;
       return getScheduledEntry(schedule, stopId, startTime ? Date.parse(startTime) : now) ?? entry;
     }
     return Object.fromEntries(stopIds.map((stopId) => [stopId, getEntry(stopId)]));
@@ -73,6 +76,7 @@ export function useDepartures(requestedStopIds, { startTime } = {}) {
     usesOfflineSchedule: Object.values(entriesByStopId).some(
       (entry) => entry?.status === 'offlineSchedule',
     ),
+    hasExpiredSchedule: Boolean(schedule) && isScheduleExpired(schedule, now),
     isRefreshing,
     refresh,
   };

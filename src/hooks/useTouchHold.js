@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { SECOND_MS } from '../config/constants.js';
 
-/** Releases a hold whose end event never came, such as after a system gesture took the touch. */
+/** Times stay current under a finger that rests longer than this. */
 const MAX_HOLD_MS = 10 * SECOND_MS;
 
 /**
@@ -10,23 +10,24 @@ const MAX_HOLD_MS = 10 * SECOND_MS;
  */
 export function useTouchHold(value) {
   const [hold, setHold] = useState(null);
-  const startHold = () => setHold((currentHold) => currentHold ?? { value });
-  const endHold = () => setHold(null);
+  const isHeld = hold !== null;
 
   useEffect(() => {
-    if (!hold) return undefined;
+    if (!isHeld) return undefined;
     const timer = setTimeout(() => setHold(null), MAX_HOLD_MS);
     return () => clearTimeout(timer);
-  }, [hold]);
+  }, [isHeld]);
 
-  // A drag cancels the touch and continues as scroll events.
-  return [
-    hold ? hold.value : value,
-    {
-      onTouchStart: startHold,
-      onTouchEnd: endHold,
-      onScrollBeginDrag: startHold,
-      onScrollEndDrag: endHold,
-    },
-  ];
+  // A drag cancels the touch and continues as scroll events; the platforms differ in which comes first.
+  const endTouch = () => setHold((currentHold) => (currentHold?.isDragging ? currentHold : null));
+  const scrollViewProps = {
+    onTouchStart: () => setHold((currentHold) => currentHold ?? { value }),
+    onTouchEnd: endTouch,
+    onTouchCancel: endTouch,
+    onScrollBeginDrag: () =>
+      setHold((currentHold) => ({ value, ...currentHold, isDragging: true })),
+    onScrollEndDrag: () => setHold(null),
+  };
+
+  return [isHeld ? hold.value : value, scrollViewProps];
 }

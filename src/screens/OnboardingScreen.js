@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState } from 'react';
@@ -31,13 +30,13 @@ const PAGES = [
     children: <CatchLegend />,
   },
   {
-    title: 'Follow your ride.',
+    title: 'Follow your ride live.',
     message: 'See where your bus or train is, the stops that are left and when you’ll get there.',
     children: <RideSteps />,
   },
   {
     title: 'See what’s near you.',
-    message: 'Your location finds the closest stops and works out your walk to each.',
+    message: 'Allow location to find the closest stops and work out your walk to each.',
     children: <PrivacyFacts />,
   },
 ];
@@ -85,6 +84,12 @@ const OnboardingScreen = ({ navigation, route: { params } }) => {
     else setNeedsPoint(true);
   }
 
+  function handleContinue() {
+    if (!isLastPage) showPage(pageIndex + 1);
+    else if (isReplay) navigation.goBack();
+    else askForLocation();
+  }
+
   const swipes = Gesture.Race(
     createSwipe(Directions.LEFT, () => isLastPage || showPage(pageIndex + 1)),
     createSwipe(Directions.RIGHT, () => showPage(pageIndex - 1)),
@@ -92,10 +97,7 @@ const OnboardingScreen = ({ navigation, route: { params } }) => {
 
   return (
     <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.md) },
-      ]}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.md }]}
     >
       <SkyBackground />
       <View style={styles.header}>
@@ -143,19 +145,8 @@ const OnboardingScreen = ({ navigation, route: { params } }) => {
       {!needsPoint && (
         <View style={styles.footer}>
           <PageDots pageIndex={pageIndex} pageCount={PAGES.length} />
-          {!isLastPage && <Button label="Continue" onPress={() => showPage(pageIndex + 1)} />}
-          {isLastPage && isReplay && <Button label="Done" onPress={() => navigation.goBack()} />}
-          {isLastPage && !isReplay && (
-            <Button icon={LocateFixed} label="Use my location" onPress={askForLocation} />
-          )}
-          {isLastPage && !isReplay && (
-            <Button
-              isCompact
-              variant="plain"
-              label="Choose a point instead"
-              onPress={() => setNeedsPoint(true)}
-            />
-          )}
+          {/* Apple's guidelines allow one neutral button before the system's permission prompt. */}
+          <Button label={isLastPage && isReplay ? 'Done' : 'Continue'} onPress={handleContinue} />
         </View>
       )}
     </View>

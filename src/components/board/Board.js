@@ -4,7 +4,7 @@ import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
 import { useBoard } from '../../hooks/useBoard.js';
 import { useBoardFilter } from '../../hooks/useBoardFilter.js';
-import { useRefreshControl } from '../../hooks/useRefreshControl.js';
+import { useBoardRefreshControl } from '../../hooks/useBoardRefreshControl.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useTouchHold } from '../../hooks/useTouchHold.js';
 import BoardAlerts from '../alerts/BoardAlerts.js';
@@ -27,7 +27,7 @@ const Board = ({ board, title }) => {
   const currentView = useBoard(board);
   const [{ boards, connection, emptyReason, origin, placeText, alertScope }, touchProps] =
     useTouchHold(currentView);
-  const refreshProps = useRefreshControl(currentView.connection);
+  const refreshProps = useBoardRefreshControl(currentView.connection);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -36,7 +36,13 @@ const Board = ({ board, title }) => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter, manualPoint, sort]);
 
-  const status = <BoardStatus connection={connection} placeText={placeText} />;
+  // Large text leaves room to name only a point that the rider chose.
+  const status = (
+    <BoardStatus
+      connection={connection}
+      placeText={isLargeText && !origin.isManual ? null : placeText}
+    />
+  );
   const firstFartherBoard = boards.find(({ section }) => section === 'farther');
   const renderBoard = ({ item }) => (
     <View style={styles.item}>

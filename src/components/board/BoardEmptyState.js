@@ -61,7 +61,7 @@ const BoardEmptyState = ({ board, reason }) => {
     noCloseStop: {
       icon: MapPinOff,
       title: 'No bus or L stop is close',
-      message: 'There is none within half a mile. Metra may be nearer.',
+      message: 'There is none within half a mile, but a Metra station may be.',
       actions: [
         { label: 'See Metra', icon: TrainFront, onPress: () => navigation.navigate('Metra') },
       ],

@@ -27,8 +27,9 @@ const PROBLEM_NOTICES = {
   liveUnavailable: { icon: RadioTower, title: 'Live times unavailable.' },
 };
 
-function getMessage({ problem, updatedAt, usesOfflineSchedule }) {
+function getMessage({ problem, updatedAt, usesOfflineSchedule, hasExpiredSchedule }) {
   if (problem === 'liveUnavailable') return 'Showing the schedule.';
+  if (hasExpiredSchedule) return 'Your offline L schedule has expired.';
   if (usesOfflineSchedule) return 'L times are from your offline schedule.';
   return updatedAt && problem !== 'noTimetable'
     ? 'Showing the last times.'

@@ -1,4 +1,4 @@
-import { RADII, SPACING } from '../../config/theme.js';
+import { RADII } from '../../config/theme.js';
 import { getSpokenRouteName } from '../../domain/routeNames.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import RouteBadge from '../common/RouteBadge.js';
@@ -24,7 +24,7 @@ const RouteOption = ({ route, isSelected, onPress }) => {
 const useStyles = createUseStyles(({ colors }) => ({
   option: {
     justifyContent: 'center',
-    padding: SPACING.xs + 1,
+    padding: 3,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: RADII.chip,

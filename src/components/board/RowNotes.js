@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
 import AppText from '../common/AppText.js';
 
-/** The notes of getRowNotes on one wrapping line. */
-const RowNotes = ({ notes }) =>
+/** The notes of getRowNotes on one wrapping line, or one a line when isStacked. */
+const RowNotes = ({ notes, isStacked }) =>
   notes.length > 0 && (
     <AppText variant="secondary" color="secondaryText">
       {notes.map(({ text, color }, index) => (
         <Fragment key={text}>
-          {index > 0 && ' · '}
+          {index > 0 && (isStacked ? '\n' : ' · ')}
           <AppText color={color} weight={color && 'semibold'}>
             {text}
           </AppText>

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
-import { StyleSheet, View } from 'react-native';
-import { SPACING, TONES } from '../../config/theme.js';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { SPACING, TONES, TOUCH_TARGET } from '../../config/theme.js';
 import { getRowNotes } from '../../domain/departureText.js';
 import { getSpokenRouteName } from '../../domain/routeNames.js';
 import { useRouteDisruptions } from '../../hooks/useAlerts.js';
@@ -11,8 +12,13 @@ import Icon from '../common/Icon.js';
 import RouteBadge from '../common/RouteBadge.js';
 import RowNotes from './RowNotes.js';
 
-/** A row's badge, headsign, marks and notes, which a screen reader speaks as one item. */
+/**
+ * A row's badge, headsign, marks and notes, which a screen reader speaks as one item. A tap is a
+ * shortcut to the chip of the row's leading time.
+ */
 const RowSummary = ({ row, board, route }) => {
+  const navigation = useNavigation();
+  const { departure } = row.leadTime ?? row.times[0];
   const { isLargeText } = useTheme();
   const disruption = ALERT_EFFECTS[useRouteDisruptions().get(route.id)];
   const isFavorite = board.favoriteRouteIds.includes(route.id);
@@ -27,7 +33,17 @@ const RowSummary = ({ row, board, route }) => {
     .join(', ');
 
   return (
-    <View accessible role="group" aria-label={label} style={!isLargeText && styles.fill}>
+    <Pressable
+      role="group"
+      aria-label={label}
+      tabIndex={-1}
+      onPress={() => departure.tripId && navigation.navigate('AlightingPicker', { departure })}
+      style={({ pressed }) => [
+        styles.target,
+        !isLargeText && styles.fill,
+        pressed && styles.pressed,
+      ]}
+    >
       <View style={styles.summary}>
         <RouteBadge route={route} />
         <View style={styles.fill}>
@@ -40,15 +56,17 @@ const RowSummary = ({ row, board, route }) => {
               <Icon icon={disruption.icon} color={TONES[disruption.tone].color} size={14} />
             )}
           </View>
-          {!isLargeText && <RowNotes notes={notes} />}
+          {!isLargeText && <RowNotes notes={notes} isStacked={route.mode !== 'commuter'} />}
         </View>
       </View>
       {isLargeText && <RowNotes notes={notes} />}
-    </View>
+    </Pressable>
   );
 };
 
 const styles = StyleSheet.create({
+  target: { justifyContent: 'center', minHeight: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
   fill: { flex: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xxs },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -13,17 +13,20 @@ const StopFacts = ({ stop, hideOutage }) => {
   const outages = useElevatorOutages();
   const outage = hideOutage ? undefined : outages.get(stop.id)?.[0];
   const stepFreeText = outage ? null : getStepFreeText(stop);
+  const hasIcon = Boolean(stepFreeText) && stop.stepFree;
+  const text = hasIcon
+    ? `${getStopKind(stop)} ·`
+    : [getStopKind(stop), stepFreeText].filter(Boolean).join(' · ');
 
   return (
     <View style={styles.facts}>
-      <AppText variant="secondary" color="secondaryText">
-        {getStopKind(stop)}
-        {Boolean(stepFreeText) && ' ·'}
+      <AppText variant="secondary" color="secondaryText" style={styles.shrinking}>
+        {text}
       </AppText>
-      {Boolean(stepFreeText) && (
+      {hasIcon && (
         <View style={styles.stepFree}>
-          {stop.stepFree && <Icon icon={Accessibility} color="secondaryText" size={13} />}
-          <AppText variant="secondary" color="secondaryText" style={styles.shrinking}>
+          <Icon icon={Accessibility} color="secondaryText" size={13} />
+          <AppText variant="secondary" color="secondaryText">
             {stepFreeText}
           </AppText>
         </View>
@@ -35,7 +38,7 @@ const StopFacts = ({ stop, hideOutage }) => {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  stepFree: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  stepFree: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   shrinking: { flexShrink: 1 },
 });
 

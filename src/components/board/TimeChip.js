@@ -13,7 +13,12 @@ import WideTime from './WideTime.js';
  */
 const TimeChip = ({ time, label, onPress, showsClock, isWide, isHoliday }) => {
   const appearance = getTimeAppearance(time, useTheme().colors);
-  const style = [styles.chip, isWide ? styles.wide : styles.compact, appearance.boxStyle];
+  const style = [
+    styles.chip,
+    isWide ? styles.wide : styles.compact,
+    showsClock && styles.clock,
+    appearance.boxStyle,
+  ];
   const Content = isWide ? WideTime : CompactTime;
   const content = (
     <>
@@ -47,6 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.chip,
   },
   compact: { justifyContent: 'center', paddingHorizontal: 3 },
+  clock: { minWidth: 64 },
   wide: {
     flexDirection: 'row',
     flexWrap: 'wrap',

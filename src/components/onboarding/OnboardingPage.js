@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
   spaceAbove: { flexGrow: 1, maxHeight: 56 },
   spaceBelow: { flexGrow: 2 },
-  title: { maxWidth: 300 },
+  title: { maxWidth: 272 },
   message: { marginTop: SPACING.md, marginBottom: SPACING.xl },
 });
 

@@ -15,11 +15,10 @@ import {
 const FILE_NAME = 'offline-schedule.json';
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
-const serviceSchema = z.object({
-  routeId: z.string(),
-  headsign: z.string(),
-  times: z.array(z.number()),
-});
+// z.array would run a schema for each of several hundred thousand times.
+const timesSchema = z.custom((times) => Array.isArray(times) && times.every(Number.isFinite));
+
+const serviceSchema = z.object({ routeId: z.string(), headsign: z.string(), times: timesSchema });
 
 const scheduleSchema = z.object({
   version: z.string(),
