@@ -6,11 +6,15 @@ import { getExpectedTime } from './tripState.js';
 const CANDIDATES_PER_HEADSIGN = 2;
 const MAX_CANDIDATE_COUNT = 8;
 
-/** "Missed it?" is offered from this long before the boarding time to this long after. */
-const MISS_WINDOW_MS = 10 * MINUTE_MS;
+const LIKELY_MISS_WINDOW_MS = 1.5 * MINUTE_MS;
+const POSSIBLE_MISS_WINDOW_MS = 10 * MINUTE_MS;
 
-export const couldHaveMissed = ({ boardStop }, now) =>
-  Math.abs(now - Date.parse(boardStop.expectedAt)) <= MISS_WINDOW_MS;
+/** Returns 'likely' around the boarding time, 'possible' for longer on both sides, and otherwise null. */
+export function getMissLikelihood({ boardStop }, now) {
+  const offsetMs = Math.abs(now - Date.parse(boardStop.expectedAt));
+  if (offsetMs <= LIKELY_MISS_WINDOW_MS) return 'likely';
+  return offsetMs <= POSSIBLE_MISS_WINDOW_MS ? 'possible' : null;
+}
 
 /** True when the followed vehicle will not take the rider, or will take them no further. */
 export const needsReplacement = ({ phase, boardStop }) =>

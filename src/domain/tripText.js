@@ -20,16 +20,15 @@ export function formatStopsLeft({ stopCount, alightStop, isEstimated, phase }) {
 
 function describeApproach({ route, boardStop, previousStop, approachStopCount, isEstimated }) {
   const boarding = `${boardStop.stopName} at ${formatClockTime(boardStop.time)}`;
-  if (isEstimated) return boarding;
   const noun = getVehicleNoun(route);
+  const distance = `${formatCount(approachStopCount, 'stop')} away`;
   if (!previousStop) return `${boarding} · Your ${noun} hasn’t set out yet`;
-  return `${boarding} · Your ${noun} left ${previousStop.stopName}, ${formatCount(approachStopCount, 'stop')} away`;
+  if (isEstimated) return `${boarding} · Your ${noun} should be about ${distance}`;
+  return `${boarding} · Your ${noun} left ${previousStop.stopName}, ${distance}`;
 }
 
 function describeWaiting(progress, now) {
   const { boardStop } = progress;
-  if (boardStop.skipped)
-    return { title: `Not stopping at ${boardStop.stopName}`, detail: 'Take another departure' };
   const minutes = getMinutesUntil(boardStop.time, now);
   return {
     title: minutes < 1 ? `Due at ${boardStop.stopName}` : `Board in ${formatMinutes(minutes)}`,
@@ -37,40 +36,48 @@ function describeWaiting(progress, now) {
   };
 }
 
-function describeRiding(progress) {
-  const { alightStop, nextStop, isEstimated } = progress;
+/** Returns the { title, detail } of a trip with no arrival ahead of it, or null. */
+function describeOutcome({ phase, route, boardStop, alightStop }) {
+  const ride = `${boardStop.stopName} to ${alightStop.stopName}`;
+  if (phase === 'arrived') return { title: `Arrived at ${alightStop.stopName}`, detail: ride };
+  if (phase === 'ended') return { title: 'Trip ended', detail: ride };
+  if (phase === 'cancelled')
+    return {
+      title: `This ${getVehicleNoun(route)} is cancelled`,
+      detail: 'Take another departure',
+    };
+  if (phase === 'waiting' && boardStop.skipped)
+    return { title: `Not stopping at ${boardStop.stopName}`, detail: 'Take another departure' };
   if (alightStop.skipped)
     return { title: `Not stopping at ${alightStop.stopName}`, detail: 'Choose another stop' };
+  return null;
+}
+
+/** False when the vehicle will not bring the rider to the alighting stop, or already has. */
+export const hasArrivalTime = (progress) => describeOutcome(progress) === null;
+
+/** Returns the { title, detail } that sum up a trip's progress, in the app and on the lock screen. */
+export function describeTrip(progress, now) {
+  const { phase, nextStop, alightStop, isEstimated } = progress;
+  if (!hasArrivalTime(progress)) return describeOutcome(progress);
+  if (phase === 'waiting') return describeWaiting(progress, now);
+  if (isEstimated && Date.parse(alightStop.expectedAt) < now) {
+    return { title: `Due at ${alightStop.stopName}`, detail: 'No live update to confirm it' };
+  }
   return {
     title: formatStopsLeft(progress),
     detail: `${isEstimated ? 'Probably next' : 'Next'}: ${nextStop.stopName}`,
   };
 }
 
-/** Returns the { title, detail } that sum up a trip's progress, in the app and on the lock screen. */
-export function describeTrip(progress, now) {
-  const { phase, route, boardStop, alightStop } = progress;
-  const ride = `${boardStop.stopName} to ${alightStop.stopName}`;
-  if (phase === 'waiting') return describeWaiting(progress, now);
-  if (phase === 'riding') return describeRiding(progress);
-  if (phase === 'arrived') return { title: `Arrived at ${alightStop.stopName}`, detail: ride };
-  if (phase === 'ended') return { title: 'Trip ended', detail: ride };
-  return { title: `This ${getVehicleNoun(route)} is cancelled`, detail: 'Take another departure' };
-}
-
 /** The same for the viewer of a share, who boards nothing and has no choice to make. */
 export function describeSharedTrip(progress, now) {
   const { phase, boardStop } = progress;
-  if (phase !== 'waiting') return describeTrip(progress, now);
+  if (phase !== 'waiting' || !hasArrivalTime(progress)) return describeTrip(progress, now);
   return {
     title: formatStopsLeft(progress),
     detail: `Leaves ${boardStop.stopName} at ${formatClockTime(boardStop.time)}`,
   };
-}
-
-/** False when the vehicle will not bring the rider to the alighting stop, or already has. */
-export function hasArrivalTime({ phase, boardStop, alightStop }) {
-  return !alightStop.skipped && (phase === 'riding' || (phase === 'waiting' && !boardStop.skipped));
 }
 
 /** "8 min · live": the line under the arrival time. */
@@ -85,11 +92,7 @@ export function describeArrival({ phase, arrivesAt, timeSource }, now) {
 /** Returns the sentence for the screen reader. It changes with the next stop, not with the clock. */
 export function getTripAnnouncement(progress) {
   const { phase, route, headsign, boardStop, alightStop, nextStop, isLost } = progress;
-  if (!hasArrivalTime(progress)) {
-    const skippedStop = [alightStop, boardStop].find((stop) => stop.skipped);
-    const isSkipping = skippedStop && (phase === 'waiting' || phase === 'riding');
-    return isSkipping ? `Not stopping at ${skippedStop.stopName}` : describeTrip(progress).title;
-  }
+  if (!hasArrivalTime(progress)) return describeOutcome(progress).title;
   const lostPrefix = isLost ? 'No live updates. ' : '';
   if (phase === 'waiting') {
     return `${lostPrefix}Waiting at ${boardStop.stopName} for the ${getSpokenRouteName(route)} to ${headsign}.`;

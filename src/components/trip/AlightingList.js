@@ -7,8 +7,12 @@ import { canAlightAt, findUsualStopTime, getOnwardStopTimes } from '../../domain
 import { getExpectedTime } from '../../domain/tripState.js';
 import { selectRecentRides } from '../../store/trip/tripSlice.js';
 import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
 import StopRail from './StopRail.js';
 import StopTimeRow from './StopTimeRow.js';
+
+/** A usual stop below this row would be off the screen, so it is also offered at the top. */
+const LAST_VISIBLE_INDEX = 7;
 
 /** The boarding stop and the stops after it. onChoose receives the stop time that the rider taps. */
 const AlightingList = ({ route, update, boardStopTime, header, onChoose }) => {
@@ -68,13 +72,27 @@ const AlightingList = ({ route, update, boardStopTime, header, onChoose }) => {
       keyExtractor={({ sequence }) => String(sequence)}
       renderItem={renderStopTime}
       initialNumToRender={16}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {stopTimes.indexOf(usualStopTime) > LAST_VISIBLE_INDEX && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={`Your usual stop: ${usualStopTime.stopName}`}
+              onPress={() => onChoose(usualStopTime)}
+              style={styles.shortcut}
+            />
+          )}
+        </>
+      }
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
     />
   );
 };
 
 const styles = StyleSheet.create({
+  shortcut: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   headsignRow: {
     flexDirection: 'row',
     gap: SPACING.sm + SPACING.xxs,

@@ -22,8 +22,8 @@ const BackgroundRefreshNotice = () => {
   return (
     <Notice
       icon={LocateOff}
-      title="Updates pause when you leave the app."
-      message="Location keeps them going, and stays on your phone."
+      title="Location is off,"
+      message="so updates pause when you leave the app."
       actions={[{ label: 'Turn on', onPress: turnOnLocation }]}
     />
   );

@@ -2,10 +2,11 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
 import { describeTime } from '../../domain/catchStatus.js';
+import { getSpokenTime } from '../../domain/departureText.js';
 import { getWalk } from '../../domain/walkTime.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
-import { createUseStyles } from '../../hooks/useTheme.js';
+import { createUseStyles, useTheme } from '../../hooks/useTheme.js';
 import { selectOriginPoint } from '../../store/boards/locationSlice.js';
 import { selectSettings } from '../../store/boards/settingsSlice.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
@@ -16,10 +17,12 @@ import RouteBadge from '../common/RouteBadge.js';
 /** The departure that the Alighting picker is about. */
 const DepartureSummary = ({ departure, hasDeparted }) => {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const catalog = useStopCatalog();
   const origin = useSelector(selectOriginPoint);
   const { walkSpeedMps, tightMinutes } = useSelector(selectSettings);
+  const route = catalog.getRoute(departure.routeId);
   const stop = catalog.getStop(departure.stopId);
   const time = describeTime(departure, {
     now,
@@ -34,7 +37,7 @@ const DepartureSummary = ({ departure, hasDeparted }) => {
   return (
     <View style={styles.summary}>
       <View style={styles.route}>
-        <RouteBadge route={catalog.getRoute(departure.routeId)} />
+        <RouteBadge route={route} />
         <View accessible style={styles.text}>
           <AppText variant="row">{departure.headsign}</AppText>
           <AppText variant="secondary" color="secondaryText">
@@ -42,7 +45,14 @@ const DepartureSummary = ({ departure, hasDeparted }) => {
           </AppText>
         </View>
       </View>
-      {!hasDeparted && <TimeChip time={time} />}
+      {!hasDeparted && (
+        <TimeChip
+          time={time}
+          label={getSpokenTime(time, route)}
+          showsClock={route.mode === 'commuter'}
+          isWide={isLargeText}
+        />
+      )}
     </View>
   );
 };

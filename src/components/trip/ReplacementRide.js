@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { BOARD_REFRESH_MS } from '../../config/constants.js';
 import { getReplacementOrigin } from '../../domain/replacementRide.js';
 import { getExpectedTime } from '../../domain/tripState.js';
 import { getVehicleNoun } from '../../domain/tripText.js';
 import { usePolledThunk } from '../../hooks/usePolledThunk.js';
+import { selectIsOnline } from '../../store/appSlice.js';
 import { findReplacementRide, followRide } from '../../store/trip/tripThunks.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
 import Button from '../common/Button.js';
@@ -15,7 +16,8 @@ import Notice from '../common/Notice.js';
 const formatStopTime = (stopTime) => formatClockTime(getExpectedTime(stopTime));
 
 function describeRide(ride, noun, originName) {
-  if (!ride) return 'Look for another way to your stop.';
+  if (ride === undefined) return `Looking for the next ${noun}…`;
+  if (ride === null) return `No other ${noun} goes from ${originName} to your stop soon.`;
   const { boardStopTime, alightStopTime } = ride;
   return `The next ${noun} leaves ${originName} at ${formatStopTime(boardStopTime)} and reaches ${alightStopTime.stopName} at ${formatStopTime(alightStopTime)}.`;
 }
@@ -24,18 +26,23 @@ function describeRide(ride, noun, originName) {
 const ReplacementRide = ({ progress }) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { data: ride } = usePolledThunk(
+  const { data: ride, error } = usePolledThunk(
     useMemo(() => findReplacementRide(), []),
     { intervalMs: BOARD_REFRESH_MS },
   );
+  const isOnline = useSelector(selectIsOnline);
+  const hasFailed = ride === undefined && (error !== null || !isOnline);
   const { stopId, stopName } = getReplacementOrigin(progress);
 
   return (
     <>
       <Notice
-        tone="danger"
-        icon={CircleX}
-        message={describeRide(ride, getVehicleNoun(progress.route), stopName)}
+        icon={Clock}
+        message={
+          hasFailed
+            ? 'Couldn’t load the next departure.'
+            : describeRide(ride, getVehicleNoun(progress.route), stopName)
+        }
       />
       {ride && (
         <Button

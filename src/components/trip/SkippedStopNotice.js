@@ -15,7 +15,7 @@ const SkippedStopNotice = ({ trip, stopName }) => {
       <Notice
         tone="danger"
         icon={MapPinOff}
-        message={`This ${getVehicleNoun(trip.route)} is skipping ${stopName}.`}
+        message={`This ${getVehicleNoun(trip.route)} is skipping ${stopName}. Choose where to get off instead.`}
       />
       {findAdjacentStopTimes(trip).map((stopTime) => (
         <Button

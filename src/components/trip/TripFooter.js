@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
-import { couldHaveMissed, needsReplacement } from '../../domain/replacementRide.js';
+import { getMissLikelihood, needsReplacement } from '../../domain/replacementRide.js';
 import { formatShareCode } from '../../domain/tripShare.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
@@ -58,7 +58,7 @@ const TripFooter = ({ trip, progress }) => {
           actions={[{ label: 'Stop sharing', onPress: () => dispatch(shareTokenChanged(null)) }]}
         />
       )}
-      {couldHaveMissed(progress, now) && <MissedRideButton route={trip.route} />}
+      {getMissLikelihood(progress, now) === 'possible' && <MissedRideButton route={trip.route} />}
       <Button
         isCompact
         variant="secondary"

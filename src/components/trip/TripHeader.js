@@ -15,6 +15,7 @@ const TripHeader = ({ progress, summary: { title, detail }, isExpanded, onPress 
   const now = useNow();
   const { phase, route, headsign, timeSource } = progress;
   const hasArrival = hasArrivalTime(progress);
+  const isDisrupted = !hasArrival && phase !== 'arrived' && phase !== 'ended';
   const shownDetail = hasArrival && phase === 'waiting' && detail;
   const label = [
     title,
@@ -38,7 +39,9 @@ const TripHeader = ({ progress, summary: { title, detail }, isExpanded, onPress 
               to {headsign}
             </AppText>
           </View>
-          <AppText variant="sheetTitle">{title}</AppText>
+          <AppText variant="sheetTitle" color={isDisrupted ? 'tooLate' : 'text'}>
+            {title}
+          </AppText>
         </View>
         {hasArrival && (
           <View style={styles.arrival}>

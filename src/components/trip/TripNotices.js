@@ -1,16 +1,19 @@
 import { useSelector } from 'react-redux';
-import { needsReplacement } from '../../domain/replacementRide.js';
+import { getMissLikelihood, needsReplacement } from '../../domain/replacementRide.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { selectTripRefresh } from '../../store/trip/tripRefreshSlice.js';
 import OutageNotice from '../alerts/OutageNotice.js';
 import BackgroundRefreshNotice from './BackgroundRefreshNotice.js';
 import DetourBanner from './DetourBanner.js';
+import MissedRideButton from './MissedRideButton.js';
 import ReplacementRide from './ReplacementRide.js';
 import SkippedStopNotice from './SkippedStopNotice.js';
 import TripSignalNotice from './TripSignalNotice.js';
 
-/** What has gone wrong with the rider's trip in progress, most urgent first. */
+/** What needs the rider's attention during a trip, most urgent first. */
 const TripNotices = ({ trip, progress }) => {
+  const now = useNow();
   const { error } = useSelector(selectTripRefresh);
   const alightStop = useStopCatalog().getStop(trip.alightStopId);
 
@@ -27,9 +30,12 @@ const TripNotices = ({ trip, progress }) => {
       {progress.alightStop.skipped && (
         <SkippedStopNotice trip={trip} stopName={progress.alightStop.stopName} />
       )}
+      {getMissLikelihood(progress, now) === 'likely' && <MissedRideButton route={trip.route} />}
       <TripSignalNotice trip={trip} progress={progress} error={error} />
       <DetourBanner routeId={trip.routeId} />
-      {alightStop && <OutageNotice stop={alightStop} routeId={trip.routeId} isStopNamed />}
+      {alightStop && !progress.alightStop.skipped && (
+        <OutageNotice stop={alightStop} routeId={trip.routeId} isStopNamed />
+      )}
       <BackgroundRefreshNotice />
     </>
   );
