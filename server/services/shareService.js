@@ -1,4 +1,5 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { HttpError } from '../errors.js';
 import { MINUTE_MS } from '../timetable/serviceDates.js';
 import { generateShareCode, hashCredential, normalizeCode } from './codes.js';
@@ -80,6 +81,8 @@ export function createShareService({ repository, tripService, attemptLimiter, cl
   /** Ends the shares whose creators could not, and moves the others' expiry with the predictions. */
   async function deleteEndedShares() {
     for (const share of await repository.listShares()) {
+      // Lets requests run between shares, of which a rush hour can have thousands.
+      await setImmediate();
       const expiryTime = getExpiryTime(share);
       if (expiryTime <= clock.now()) {
         await repository.deleteShare(share.codeHash);

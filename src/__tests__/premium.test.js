@@ -213,7 +213,7 @@ describe('Settings', () => {
   });
 
   test('turns telemetry off', async () => {
-    fireEvent.press(screen.getByRole('switch', { name: /^Share usage counts/ }));
+    fireEvent.press(screen.getByRole('switch', { name: /^Share anonymous usage/ }));
 
     expect(app.store.getState().settings.telemetry).toBe(false);
   });

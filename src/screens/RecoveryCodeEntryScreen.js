@@ -1,4 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../components/common/AppText.js';
@@ -39,7 +38,6 @@ const RecoveryCodeEntryScreen = ({ navigation }) => {
     >
       <TextField
         label="Recovery code"
-        icon={KeyRound}
         placeholder="XXXX-XXXX-XXXX-XXXX"
         value={typedCode}
         error={error}

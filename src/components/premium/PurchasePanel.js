@@ -1,14 +1,13 @@
 import { formatOfferPrice } from '../../domain/entitlement.js';
-import { usePurchase } from '../../hooks/usePurchase.js';
 import { useOffer } from '../../hooks/useOffer.js';
 import Button from '../common/Button.js';
 import Footnote from '../common/Footnote.js';
 import BillingNotice from './BillingNotice.js';
 
 /** The price and the subscribe button, or the state of a purchase that is still open. */
-const PurchasePanel = () => {
+const PurchasePanel = ({ purchase }) => {
   const { offer, isLoading, reloadOffer } = useOffer();
-  const { outcome, isBusy, isPurchaseOpen, purchasePlan, checkPurchase } = usePurchase();
+  const { outcome, isBusy, isPurchaseOpen, purchasePlan, checkPurchase } = purchase;
 
   if (isPurchaseOpen) {
     return (

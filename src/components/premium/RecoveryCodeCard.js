@@ -43,11 +43,9 @@ const RecoveryCodeCard = () => {
           style={styles.groups}
         >
           {groups.map((group, index) => (
-            <View key={index} style={styles.group}>
-              <AppText variant="heading" weight="bold">
-                {group}
-              </AppText>
-            </View>
+            <AppText key={index} variant="heading" weight="bold" style={styles.group}>
+              {group}
+            </AppText>
           ))}
         </View>
         <AppText variant="label" weight="regular" color="secondaryText">
@@ -61,15 +59,15 @@ const RecoveryCodeCard = () => {
 };
 
 const useStyles = createUseStyles(({ colors, isLargeText }) => ({
-  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  group: {
-    flexGrow: 1,
-    flexBasis: isLargeText ? '40%' : 'auto',
-    alignItems: 'center',
-    paddingVertical: SPACING.md,
+  groups: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    paddingVertical: SPACING.lg,
     borderRadius: RADII.chip,
     backgroundColor: colors.muted,
   },
+  group: { flexBasis: isLargeText ? '50%' : 'auto', textAlign: 'center' },
 }));
 
 export default RecoveryCodeCard;

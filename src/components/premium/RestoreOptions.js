@@ -26,7 +26,7 @@ const RestoreOptions = () => {
           icon={RotateCcw}
           tone="neutral"
           title="Restore purchase"
-          subtitle={`From your account with ${STORES[billing.storeName].name}`}
+          subtitle={`Look for it in ${STORES[billing.storeName].name}`}
           trailing={isBusy ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
           aria-busy={isBusy}
           disabled={isBusy}

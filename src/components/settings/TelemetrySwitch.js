@@ -10,8 +10,8 @@ const TelemetrySwitch = () => {
   return (
     <SwitchRow
       icon={ChartColumn}
-      title="Share usage counts"
-      subtitle="Anonymous, with no stops or places"
+      title="Share anonymous usage"
+      subtitle="Only counts of the features used"
       isOn={isOn}
       onChange={(telemetry) => dispatch(settingsChanged({ telemetry }))}
     />
