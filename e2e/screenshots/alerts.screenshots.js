@@ -9,6 +9,7 @@ import {
   STOP_IDS,
 } from '../support/alerts.js';
 import { expect, test } from '../support/fixtures.js';
+import { RIDES, startRide } from '../support/tripSteps.js';
 
 const getStopLink = (stopId) => `catch312://stop/${stopId}`;
 const scrollIntoView = (locator) => () =>
@@ -37,6 +38,14 @@ test('stop detail of a bus stop and a Metra station', async ({ app, page, captur
   await captureScreen('stop-detail-transfers', {
     prepare: scrollIntoView(getHeading(page, 'Transfers')),
   });
+});
+
+test('stop detail from a followed trip', async ({ app, page, captureScreen }) => {
+  await startRide(app, RIDES.redLine);
+  await page.getByRole('button', { name: /^Fullerton/ }).click();
+  await expect(page.getByText(/You reach Fullerton/)).toBeVisible();
+  await app.waitForRequests();
+  await captureScreen('stop-detail-connections');
 });
 
 test('stop detail states', async ({ app, page, scenario, captureScreen }) => {
@@ -166,10 +175,10 @@ test.describe('52 alerts', () => {
 
   test('many alerts', async ({ app, page, captureScreen }) => {
     await serveManyAlerts(page);
-    await app.open({ place: 'stateAndMadison' });
+    await app.open();
     await captureScreen('nearby-many-alerts');
 
-    await page.getByRole('button', { name: /more alerts$/ }).click();
+    await page.getByRole('button', { name: /more alerts?$/ }).click();
     await captureScreen('alerts-many');
 
     await page

@@ -87,11 +87,12 @@ export function indexDisruptionsByRouteId(alerts) {
   return effectsByRouteId;
 }
 
-export const getAlertAgencyId = ({ id }) => id.split(':')[0];
+/** Returns the agency of an alert or a stop. */
+export const getAgencyId = ({ id }) => id.split(':')[0];
 
 /** A server that restarts during an agency's outage has none of its alerts, so the stored ones stay. */
 export function reconcileAlerts(storedAlerts, { alerts, feedStatuses }) {
-  const isUnknownToServer = (alert) => feedStatuses[getAlertAgencyId(alert)] === 'unavailable';
+  const isUnknownToServer = (alert) => feedStatuses[getAgencyId(alert)] === 'unavailable';
   return [...alerts, ...storedAlerts.filter(isUnknownToServer)];
 }
 

@@ -5,7 +5,7 @@ const TRANSFER_RADIUS_METERS = 200;
 const MODE_ORDER = ['rail', 'commuter', 'bus'];
 
 /** The L stations that serve each Metra station. Several are over 400 m away, under another name. */
-const L_STATION_IDS_BY_METRA_ID = {
+export const L_STATION_IDS_BY_METRA_ID = {
   'metra:CUS': ['cta:40430', 'cta:40040'], // Clinton (Blue), Quincy
   'metra:OTC': ['cta:41160'], // Clinton (Green, Pink)
   'metra:LSS': ['cta:40160', 'cta:41340', 'cta:40040'], // LaSalle/Van Buren, LaSalle, Quincy

@@ -5,6 +5,7 @@ import {
   refreshAlerts,
   selectActiveAlerts,
   selectAlertFeedStatuses,
+  selectAlertResponseCount,
   selectAlertsFetchedAt,
   selectElevatorOutages,
   selectRouteDisruptions,
@@ -50,13 +51,14 @@ export function useAlertFeed() {
  */
 export function useAlert(alertId) {
   const feed = useAlertFeed();
-  const [initialFetchedAt] = useState(feed.fetchedAt);
+  const responseCount = useSelector(selectAlertResponseCount);
+  const [initialResponseCount] = useState(responseCount);
   const [lastAlert, setLastAlert] = useState(null);
   const activeAlert = feed.alerts.find(({ id }) => id === alertId);
   if (activeAlert && activeAlert !== lastAlert) setLastAlert(activeAlert);
 
   const alert = activeAlert ?? (lastAlert?.id === alertId ? lastAlert : null);
-  const hasEnded = !activeAlert && (alert !== null || feed.fetchedAt !== initialFetchedAt);
+  const hasEnded = !activeAlert && (alert !== null || responseCount > initialResponseCount);
   return { alert, hasEnded, feed };
 }
 

@@ -8,7 +8,7 @@ import Button from '../components/common/Button.js';
 import EmptyState from '../components/common/EmptyState.js';
 import Notice from '../components/common/Notice.js';
 import Screen from '../components/common/Screen.js';
-import { getAlertAgencyId } from '../domain/alerts.js';
+import { getAgencyId } from '../domain/alerts.js';
 import { AGENCY_NAMES } from '../domain/alertText.js';
 import { useAlert } from '../hooks/useAlerts.js';
 import { useServices } from '../hooks/useServices.js';
@@ -43,10 +43,9 @@ const AlertDetailScreen = ({ navigation, route }) => {
       <AffectedServices alert={alert} />
       {Boolean(alert.url) && (
         <Button
-          role="link"
           variant="secondary"
           icon={ExternalLink}
-          label={`Open on ${AGENCY_NAMES[getAlertAgencyId(alert)]}’s website`}
+          label={`Open on ${AGENCY_NAMES[getAgencyId(alert)]}’s website`}
           onPress={() => links.openUrl(alert.url)}
         />
       )}

@@ -54,8 +54,8 @@ const FavoriteOptionsScreen = ({ navigation, route: { params } }) => {
           <ListRow
             key={route.id}
             leading={<RouteBadge route={route} />}
-            title={`${route.longName} only`}
-            label={`${getSpokenRouteName(route)} only`}
+            title={`${getSpokenRouteName(route)} only`}
+            subtitle={route.mode === 'rail' ? undefined : route.longName}
             {...getCheckboxProps(route.id)}
           />
         ))}

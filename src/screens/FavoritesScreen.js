@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useMemo } from 'react';
 import BoardStatus from '../components/board/BoardStatus.js';
 import EmptyState from '../components/common/EmptyState.js';
@@ -35,11 +35,7 @@ const FavoritesScreen = ({ navigation, route }) => {
   );
 
   const alertsButton = (
-    <IconButton
-      icon={TriangleAlert}
-      label="All alerts"
-      onPress={() => navigation.navigate('Alerts')}
-    />
+    <IconButton icon={Megaphone} label="All alerts" onPress={() => navigation.navigate('Alerts')} />
   );
 
   if (allFavorites.length === 0) {

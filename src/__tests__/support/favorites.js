@@ -1,4 +1,5 @@
-import { favoriteAdded } from '../../store/alerts/favoritesSlice.js';
+import { screen } from '@testing-library/react-native';
+import { favoriteAdded, selectFavorites } from '../../store/alerts/favoritesSlice.js';
 import { getTimeAfterStart } from './records.js';
 
 /** Returns the action that appends `stop` to the favorites, whatever the limit. */
@@ -10,3 +11,13 @@ export const createFavoriteAction = (stop, routeId = null) =>
     createdAt: getTimeAfterStart(0),
     stopName: stop.name,
   });
+
+export const getFavoriteNames = ({ store }) =>
+  selectFavorites(store.getState()).map(({ stopName }) => stopName);
+
+/** Returns the names in the stop headings on screen, from the top. */
+export const getListedStopNames = () =>
+  screen
+    .queryAllByLabelText(/, (\d+ min walk|[\d.]+ mi away)$/)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)
+    .map((label) => label.split(', ')[0]);

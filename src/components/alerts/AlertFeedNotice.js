@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { AGENCY_NAMES, formatStartTime } from '../../domain/alertText.js';
+import { AGENCY_NAMES } from '../../domain/alertText.js';
+import { formatUpdateTime } from '../../domain/departureText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatList } from '../../utils/text.js';
 import Notice from '../common/Notice.js';
@@ -15,7 +16,7 @@ const AlertFeedNotice = ({ feed, style }) => {
       <Notice
         icon={isOffline ? WifiOff : CloudOff}
         title={isOffline ? 'You’re offline.' : 'Couldn’t update alerts.'}
-        message={`Last updated ${formatStartTime(feed.fetchedAt, now).replace('Today, ', '')}.`}
+        message={`Last updated ${formatUpdateTime(feed.fetchedAt, now)}.`}
         actions={[{ label: 'Retry', onPress: feed.refresh }]}
         style={style}
       />

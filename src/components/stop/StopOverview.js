@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
 import { findStopAlerts, isDisruption } from '../../domain/alerts.js';
-import { useAlerts } from '../../hooks/useAlerts.js';
+import { useAlertFeed } from '../../hooks/useAlerts.js';
 import AlertBanner from '../alerts/AlertBanner.js';
 import AlertRow from '../alerts/AlertRow.js';
 import OutageNotice from '../alerts/OutageNotice.js';
@@ -12,6 +12,7 @@ import DepartureRows from '../board/DepartureRows.js';
 import Card from '../common/Card.js';
 import SectionLabel from '../common/SectionLabel.js';
 import JustLeft from '../trip/JustLeft.js';
+import ElevatorStatusNotice from './ElevatorStatusNotice.js';
 import StopTitle from './StopTitle.js';
 import TransferNotice from './TransferNotice.js';
 
@@ -19,7 +20,8 @@ import TransferNotice from './TransferNotice.js';
 const StopOverview = ({ board, connection, transfer }) => {
   const navigation = useNavigation();
   const { stop } = board;
-  const alerts = findStopAlerts(useAlerts(), stop);
+  const feed = useAlertFeed();
+  const alerts = findStopAlerts(feed.alerts, stop);
   const disruptions = alerts.filter(isDisruption);
   const notices = alerts.filter((alert) => !isDisruption(alert));
   const openAlerts = () =>
@@ -30,6 +32,7 @@ const StopOverview = ({ board, connection, transfer }) => {
       <StopTitle stop={stop} walk={transfer?.fromStopId === stop.id ? null : board.walk} />
       {transfer && <TransferNotice transfer={transfer} />}
       <OutageNotice stop={stop} />
+      {!connection.isUnreachable && <ElevatorStatusNotice stop={stop} feed={feed} />}
       {disruptions.length > 0 && (
         <AlertBanner
           alert={disruptions[0]}

@@ -46,18 +46,20 @@ const { getAlerts } = api.injectEndpoints({
 
 export const alertsSlice = createSlice({
   name: 'alerts',
-  initialState: { items: [], feedStatuses: {}, fetchedAt: null },
+  initialState: { items: [], feedStatuses: {}, fetchedAt: null, responseCount: 0 },
   reducers: {
     alertsReceived: (state, { payload: { alerts, feedStatuses = {}, fetchedAt } }) => ({
       items: alerts,
       feedStatuses,
       fetchedAt,
+      responseCount: state.responseCount + 1,
     }),
   },
   selectors: {
     /** The last response, which can hold alerts that have since ended. */
     selectAlerts: (state) => state.items,
     selectAlertFeedStatuses: (state) => state.feedStatuses,
+    selectAlertResponseCount: (state) => state.responseCount,
     selectAlertsFetchedAt: (state) => state.fetchedAt,
   },
 });
@@ -70,8 +72,12 @@ export const persistedAlerts = {
 };
 
 export const { alertsReceived } = alertsSlice.actions;
-export const { selectAlerts, selectAlertFeedStatuses, selectAlertsFetchedAt } =
-  alertsSlice.selectors;
+export const {
+  selectAlerts,
+  selectAlertFeedStatuses,
+  selectAlertResponseCount,
+  selectAlertsFetchedAt,
+} = alertsSlice.selectors;
 
 /** Keeps its identity across clock ticks and polls until the set of alerts changes. */
 export const selectActiveAlerts = createSelector(
