@@ -11,6 +11,9 @@ import { addOverlays } from '../../src/domain/map/mapStyle.js';
 maplibre.setWorkerUrl('/maplibre-gl-worker.mjs');
 maplibre.addProtocol('pmtiles', new Protocol().tile);
 
+/** As on a phone, a tap counts only when no second one follows to zoom. */
+const DOUBLE_TAP_MS = 250;
+
 const MapContext = createContext(null);
 
 const getAssetUrl = (assetModule) =>
@@ -74,10 +77,17 @@ export const MapView = (props) => {
 
   useEffect(() => {
     const newMap = createMap();
-    newMap.on('click', handleClick);
+    let tapTimer;
+    newMap.on('click', (event) => {
+      clearTimeout(tapTimer);
+      if (event.originalEvent.detail <= 1) tapTimer = setTimeout(handleClick, DOUBLE_TAP_MS, event);
+    });
     newMap.on('movestart', handleMoveStart);
     newMap.once('style.load', () => setMap(newMap));
-    return () => newMap.remove();
+    return () => {
+      clearTimeout(tapTimer);
+      newMap.remove();
+    };
   }, []);
 
   useEffect(() => {

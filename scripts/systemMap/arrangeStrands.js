@@ -2,13 +2,13 @@ import { groupRuns } from './plane.js';
 import { createSampleIndex, getCosine } from './sampleIndex.js';
 
 /** A strand keeps its offset this far past a junction, so that it turns the corner in one piece. */
-const HOLD_SAMPLES = 5;
+const HOLD_SAMPLES = 8;
 /** An offset changes gradually over this many samples on either side. */
-const EASE_SAMPLES = 3;
+const EASE_SAMPLES = 6;
 /** Lines that run together for less than this only touch. */
 const MIN_SHARED_SAMPLES = 8;
 /** Each change of offset starts a new feature, so offsets are rounded to a fraction of a strand. */
-const OFFSET_STEP = 0.25;
+const OFFSET_STEP = 0.125;
 
 const getWindow = (values, index, radius) =>
   values.slice(Math.max(0, index - radius), index + radius + 1);

@@ -20,7 +20,7 @@ export const ALL_MODES = { rail: true, commuter: true, bus: true };
 export const RAIL_MODES = { ...ALL_MODES, bus: false };
 
 /** The first view of a map with nothing else to show: the Loop and the neighborhoods around it. */
-export const CITY_VIEW = { lat: 41.895, lon: -87.657, zoom: 11.4 };
+export const CITY_VIEW = { lat: 41.893, lon: -87.645, zoom: 11.7 };
 
 /** A few blocks, with street names and bus stops. */
 export const STREET_ZOOM = 14.2;

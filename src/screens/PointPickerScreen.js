@@ -78,7 +78,7 @@ const PointPickerScreen = ({ navigation }) => {
         <View style={[styles.bar, { top: insets.top + SPACING.sm }]}>
           <BackButton variant="floating" />
           <Chip
-            text="Search for a stop"
+            text="Search stops"
             icon={Search}
             isFloating
             onPress={() => navigation.navigate('Search', { purpose: 'point' })}

@@ -14,7 +14,6 @@ import { CITY_VIEW, RAIL_MODES, STREET_ZOOM } from '../config/map.js';
 import { SPACING, TOUCH_TARGET } from '../config/theme.js';
 import { isInsideMap } from '../domain/map/camera.js';
 import { findTappedStop } from '../domain/map/systemStops.js';
-import { useAlertPolling } from '../hooks/useAlerts.js';
 import { useMapFocus } from '../hooks/useMapFocus.js';
 import { useOrigin } from '../hooks/useOrigin.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
@@ -35,7 +34,6 @@ const SystemMapScreen = ({ navigation, route: { params } }) => {
   );
   const { point: originPoint } = useOrigin();
   const riderPoint = originPoint && isInsideMap(originPoint) ? originPoint : null;
-  const alertPolling = useAlertPolling();
 
   const { stepFreeOnly } = useSelector(selectSettings);
   const [filters, setFilters] = useState({ modes: RAIL_MODES, isStepFreeOnly: stepFreeOnly });
@@ -67,7 +65,7 @@ const SystemMapScreen = ({ navigation, route: { params } }) => {
       />
       <View style={[styles.top, { top: insets.top }]}>
         <SystemMapFilters filters={filters} onChange={setFilters} />
-        {filters.isStepFreeOnly && <OutageLegend hasRefreshFailed={Boolean(alertPolling.error)} />}
+        {filters.isStepFreeOnly && <OutageLegend />}
       </View>
       {selectedStop ? (
         <StationSheet

@@ -7,6 +7,7 @@ import { createMapStyle } from '../../domain/map/mapStyle.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import MapCredit from './MapCredit.js';
+import MapTopFade from './MapTopFade.js';
 
 const CAMERA_DURATION_MS = 700;
 
@@ -46,6 +47,7 @@ const MapSurface = ({
           />
         </View>
       </View>
+      {topInset > 0 && <MapTopFade height={topInset + SPACING.lg} />}
       {assets.usesOpenStreetMap && (
         <MapCredit style={[styles.credit, { bottom: bottomInset + SPACING.xs }]} />
       )}

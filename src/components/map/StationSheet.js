@@ -1,11 +1,13 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme.js';
+import { useAlerts } from '../../hooks/useAlerts.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useStopBoards } from '../../hooks/useStopBoards.js';
+import { createUseStyles } from '../../hooks/useTheme.js';
 import OutageNotice from '../alerts/OutageNotice.js';
 import ConnectionNotice from '../board/ConnectionNotice.js';
 import DepartureRows from '../board/DepartureRows.js';
@@ -20,9 +22,11 @@ import TransferBadges from '../stop/TransferBadges.js';
 
 /** A stop on the system map: its access, transfers and departures. `height` is the collapsed height. */
 const StationSheet = ({ stop, height, onClose }) => {
+  const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { boards, connection } = useStopBoards([{ stop }]);
+  useAlerts();
   useAnnouncement(`Showing ${stop.name}`);
 
   return (
@@ -40,8 +44,10 @@ const StationSheet = ({ stop, height, onClose }) => {
               </AppText>
               <StopFacts stop={stop} hideOutage />
             </View>
-            <FavoriteButton stopId={stop.id} variant="muted" />
-            <IconButton icon={X} variant="muted" label="Close" onPress={onClose} />
+            <View style={styles.buttons}>
+              <FavoriteButton stopId={stop.id} variant="muted" />
+              <IconButton icon={X} variant="muted" label="Close" onPress={onClose} />
+            </View>
           </View>
           <TransferBadges stop={stop} />
           <OutageNotice stop={stop} />
@@ -60,10 +66,13 @@ const StationSheet = ({ stop, height, onClose }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles(({ isLargeText }) => ({
   summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  titles: { flex: 1 },
-});
+  header: isLargeText
+    ? { flexDirection: 'column-reverse' }
+    : { flexDirection: 'row', gap: SPACING.sm },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
+}));
 
 export default StationSheet;

@@ -37,7 +37,7 @@ const SystemMapCanvas = ({ filters, selectedStop, riderPoint, ...canvasProps }) 
     <MapCanvas
       {...canvasProps}
       label="Map of the L, Metra and buses. The same stations are under Lines and stations."
-      failureMessage="Every station is under Lines and stations."
+      failureMessage="You can still use the list of stations."
       overlays={overlays}
     >
       {riderPoint && (

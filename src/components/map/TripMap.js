@@ -15,12 +15,19 @@ const FRAME_PADDING = { top: 44, right: 84, bottom: 36, left: 76 };
 const MAX_FRAME_ZOOM = 15;
 const FAILURE_MESSAGE = 'Your stops and times are below.';
 
-/** Adds the catalog's positions to stop times, and drops a stop that is newer than the catalog. */
-function positionStops(stopTimes, catalog) {
-  return stopTimes.flatMap(({ stopId, sequence, passed }) => {
-    const stop = catalog.getStop(stopId);
-    return stop ? [{ name: stop.name, lat: stop.lat, lon: stop.lon, sequence, passed }] : [];
-  });
+/** Lays the trip out again only when its shape or its stops change, which a refresh rarely does. */
+function useTripLayout(coordinates, stopTimes) {
+  const catalog = useStopCatalog();
+  const stopsJson = JSON.stringify(stopTimes, ['stopId', 'sequence']);
+
+  return useMemo(() => {
+    // A stop that is newer than the catalog has no position.
+    const stops = JSON.parse(stopsJson).flatMap(({ stopId, sequence }) => {
+      const stop = catalog.getStop(stopId);
+      return stop ? [{ ...stop, sequence }] : [];
+    });
+    return layOutTrip(coordinates, stops);
+  }, [catalog, coordinates, stopsJson]);
 }
 
 /**
@@ -38,14 +45,12 @@ const TripMap = ({
   bottomInset = 0,
 }) => {
   const theme = useTheme();
-  const catalog = useStopCatalog();
-  const layout = useMemo(
-    () => layOutTrip(coordinates, positionStops(stops, catalog)),
-    [catalog, coordinates, stops],
-  );
+  const layout = useTripLayout(coordinates, stops);
+  const passedSequence = stops.findLast((stop) => stop.passed)?.sequence ?? -1;
   const ride = useMemo(
-    () => layout && describeRide(layout, { vehicle, boardSequence, alightSequence }),
-    [alightSequence, boardSequence, layout, vehicle],
+    () =>
+      layout && describeRide(layout, { vehicle, passedSequence, boardSequence, alightSequence }),
+    [alightSequence, boardSequence, layout, passedSequence, vehicle],
   );
   const overlays = useMemo(
     () => ride && createTripOverlays(ride, route, theme),

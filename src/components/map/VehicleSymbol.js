@@ -21,13 +21,13 @@ const VehicleSymbol = ({ mode, color, bearing, icon: Glyph = ICONS[mode] }) => {
         height={SIZE}
         style={[styles.disc, { transform: [{ rotate: `${bearing ?? 0}deg` }] }]}
       >
-        <Circle cx={CENTER} cy={CENTER} r={25} fill={color} fillOpacity={0.2} />
+        <Circle cx={CENTER} cy={CENTER} r={29} fill={color} fillOpacity={0.16} />
         {Number.isFinite(bearing) && (
           <Path
-            d="M30 2 L40 16 L20 16 Z"
+            d="M30 1.5 L38 11.5 L22 11.5 Z"
             fill={color}
             stroke={ringColor}
-            strokeWidth={2.5}
+            strokeWidth={2}
             strokeLinejoin="round"
           />
         )}

@@ -24,6 +24,8 @@ export const DRAWN_KINDS = {
 const IS_POLYGON = ['==', ['geometry-type'], 'Polygon'];
 const IS_LINE = ['==', ['geometry-type'], 'LineString'];
 const ROAD_WIDTH_BASE = 1.6;
+/** A town's name shows for this many zoom levels, so "Chicago" leaves before it lies under the Loop. */
+const TOWN_NAME_ZOOM_SPAN = 4;
 
 const createLayer = (sourceLayer, layer) => ({
   source: BASEMAP_SOURCE_ID,
@@ -129,7 +131,12 @@ function createLabelLayers(colors) {
     }),
     createLabelLayer('places', {
       id: 'town-names',
-      filter: ['all', isLocality, ['<=', ['get', 'min_zoom'], ['zoom']]],
+      filter: [
+        'all',
+        isLocality,
+        ['<=', ['get', 'min_zoom'], ['zoom']],
+        ['<=', ['zoom'], ['+', ['get', 'min_zoom'], TOWN_NAME_ZOOM_SPAN]],
+      ],
       maxzoom: 12.5,
       layout: { ...placeLayout, 'text-size': byZoom({ 7: 11, 12: 13 }), 'text-padding': 20 },
     }),

@@ -1,5 +1,5 @@
 import { MAP_FONTS } from '../../config/map.js';
-import { toLiteral } from './expressions.js';
+import { isEqual, toLiteral } from './expressions.js';
 
 export const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' };
 
@@ -38,4 +38,19 @@ export function createStopLabelLayer(theme, { layout, paint, ...layer }) {
       ...paint,
     },
   };
+}
+
+/** Returns two label layers, so that a name sits beside its track and not along it. */
+export function createTrackLabelLayers(theme, { id, conditions = [], layout, ...layer }) {
+  return [
+    { suffix: 'east-west', isEastWest: true, anchors: ['bottom', 'top'] },
+    { suffix: 'north-south', isEastWest: false, anchors: ['left', 'right'] },
+  ].map(({ suffix, isEastWest, anchors }) =>
+    createStopLabelLayer(theme, {
+      ...layer,
+      id: `${id}-${suffix}`,
+      filter: ['all', isEqual('isEastWest', isEastWest), ...conditions],
+      layout: { ...layout, 'text-variable-anchor': toLiteral(anchors) },
+    }),
+  );
 }

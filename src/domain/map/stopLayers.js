@@ -2,6 +2,7 @@ import { MAP_FONTS } from '../../config/map.js';
 import { byZoom, isEqual, toLiteral } from './expressions.js';
 import {
   createStopLabelLayer,
+  createTrackLabelLayers,
   getCasingColor,
   getStopFillColor,
   scaleLabel,
@@ -17,19 +18,20 @@ const HAS_OUTAGE = isEqual('hasOutage', true);
 /** A marker grows with the number of lines that run side by side under it. */
 const getRadius = (base, perStrand) => ['+', base, ['*', perStrand, ['get', 'strandCount']]];
 
-/** Returns two label layers, so that a name sits beside its track and not along it. */
-function createTrackLabelLayers(theme, { id, conditions = [], layout }) {
-  return [
-    { suffix: 'east-west', isEastWest: true, anchors: ['bottom', 'top'] },
-    { suffix: 'north-south', isEastWest: false, anchors: ['left', 'right'] },
-  ].map(({ suffix, isEastWest, anchors }) =>
-    createStopLabelLayer(theme, {
-      id: `${id}-${suffix}`,
-      filter: ['all', isEqual('isEastWest', isEastWest), ...conditions],
-      layout: { ...layout, 'text-variable-anchor': toLiteral(anchors) },
-    }),
-  );
-}
+/** Labels avoid symbols and not circles, so an invisible letter keeps them off each marker. */
+const MARKER_CLEARANCE_LAYER = {
+  id: 'station-clearance',
+  type: 'symbol',
+  minzoom: 11,
+  layout: {
+    'text-field': 'o',
+    'text-font': toLiteral([MAP_FONTS.regular]),
+    'text-size': 5,
+    'text-padding': 0,
+    'text-allow-overlap': true,
+  },
+  paint: { 'text-opacity': 0 },
+};
 
 function createOutageLayers(theme) {
   const { tooLate, onPrimary } = theme.colors;
@@ -40,7 +42,7 @@ function createOutageLayers(theme) {
       id: 'outages',
       type: 'circle',
       paint: {
-        'circle-radius': byZoom({ 9: 5, 13: 8 }),
+        'circle-radius': byZoom({ 9: 6.5, 13: 9 }),
         'circle-color': tooLate,
         'circle-stroke-color': getCasingColor(theme),
         'circle-stroke-width': 2,
@@ -53,9 +55,9 @@ function createOutageLayers(theme) {
       layout: {
         'text-field': '!',
         'text-font': toLiteral([MAP_FONTS.semibold]),
-        'text-size': byZoom({ 9: 9, 13: 14 }),
+        'text-size': byZoom({ 9: 11, 13: 15 }),
         'text-allow-overlap': true,
-        'text-ignore-placement': true,
+        'text-padding': 6,
       },
       paint: { 'text-color': onPrimary },
     },
@@ -75,7 +77,8 @@ export function createStationLayers({ selectedStopId }, theme) {
       paint: {
         'circle-radius': byZoom({
           9: 1.5,
-          11: getRadius(2, 0.2),
+          11: 2,
+          12: getRadius(2.4, 0.1),
           14: getRadius(3.2, 0.9),
           17: getRadius(4, 2),
         }),
@@ -84,7 +87,6 @@ export function createStationLayers({ selectedStopId }, theme) {
         'circle-stroke-width': byZoom({ 9: 0.9, 14: 1.8 }),
       },
     })),
-    ...createOutageLayers(theme),
     ...createTrackLabelLayers(theme, {
       id: 'station-names',
       conditions: [
@@ -93,9 +95,11 @@ export function createStationLayers({ selectedStopId }, theme) {
       ],
       layout: {
         'text-size': byZoom({ 11: scaleLabel(11, theme), 14: scaleLabel(13, theme) }),
-        'text-radial-offset': getRadius(0.6, 0.12),
+        'text-radial-offset': ['case', HAS_OUTAGE, 1.2, getRadius(0.6, 0.12)],
       },
     }),
+    MARKER_CLEARANCE_LAYER,
+    ...createOutageLayers(theme),
   ];
 }
 

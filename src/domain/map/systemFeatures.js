@@ -1,9 +1,27 @@
+import { DOWNTOWN } from '../../config/map.js';
+import { getDistanceMeters } from '../../utils/geometry.js';
 import { createCollection, createFeature, toCoordinate } from './features.js';
 import { toMapLabel } from './mapLabel.js';
 
 /** Whole numbers, because MapLibre evaluates a filter once a zoom level. */
-const STATION_LABEL_ZOOM = { commuter: 11, rail: 11 };
-const TERMINAL_LABEL_ZOOM = { commuter: 0, rail: 9 };
+const LABEL_ZOOMS = {
+  commuterTerminal: 0,
+  railTerminal: 9,
+  station: 11,
+  downtownTerminal: 12,
+  downtown: 13,
+};
+
+/** Names this close to the Loop would cover its lines until the map is closer. */
+const DOWNTOWN_RADIUS_METERS = 1200;
+
+function getLabelZoom(station, isTerminal) {
+  if (getDistanceMeters(station, DOWNTOWN) < DOWNTOWN_RADIUS_METERS) {
+    return isTerminal ? LABEL_ZOOMS.downtownTerminal : LABEL_ZOOMS.downtown;
+  }
+  if (!isTerminal) return LABEL_ZOOMS.station;
+  return station.mode === 'rail' ? LABEL_ZOOMS.railTerminal : LABEL_ZOOMS.commuterTerminal;
+}
 
 /** Returns one feature a strand of each L and Metra line. */
 export function createRailLineData(systemMap, catalog) {
@@ -50,7 +68,7 @@ export function createStationData(systemMap, stations, outages) {
         strandCount,
         isEastWest,
         hasOutage: outages.has(station.id),
-        labelZoom: (isTerminal ? TERMINAL_LABEL_ZOOM : STATION_LABEL_ZOOM)[station.mode],
+        labelZoom: getLabelZoom(station, isTerminal),
         // Where labels collide, terminals and stations with more lines win.
         rank: -station.routeIds.length - (isTerminal ? 2 : 0),
       });

@@ -4,7 +4,7 @@ import { createPath, getPathPosition, interpolatePoint, locateOnPath, slicePath 
 const MAX_SNAP_METERS = 120;
 
 /**
- * Returns `{ path, stops }`, with each stop's distance along the path, or null without two distinct
+ * Returns `{ path, stops }`, with each stop's distance and bearing on the path, or null without two distinct
  * points. A trip with no shape is drawn through its stops.
  */
 export function layOutTrip(coordinates, stops) {
@@ -15,15 +15,16 @@ export function layOutTrip(coordinates, stops) {
   const locatedStops = stops.map((stop) => {
     const { distance, offsetMeters } = locateOnPath(path, stop, previousDistance);
     previousDistance = distance;
-    const { lat, lon } = offsetMeters <= MAX_SNAP_METERS ? getPathPosition(path, distance) : stop;
-    return { ...stop, lat, lon, distance };
+    const position = getPathPosition(path, distance);
+    const { lat, lon } = offsetMeters <= MAX_SNAP_METERS ? position : stop;
+    return { ...stop, lat, lon, bearing: position.bearing, distance };
   });
   return { path, stops: locatedStops };
 }
 
 /** Searches only around the last passed stop, since a Loop trip covers the same track twice. */
-function locateVehicle({ path, stops }, vehicle) {
-  const passedIndex = stops.findLastIndex((stop) => stop.passed);
+function locateVehicle({ path, stops }, vehicle, passedSequence) {
+  const passedIndex = stops.findLastIndex(({ sequence }) => sequence <= passedSequence);
   const passedDistance = stops[passedIndex]?.distance ?? 0;
   if (!vehicle) return { progress: passedDistance, position: null };
 
@@ -41,19 +42,19 @@ function locateVehicle({ path, stops }, vehicle) {
 }
 
 /** Splits a laid-out trip at the vehicle and at the rider's two stops. */
-export function describeRide(layout, { vehicle, boardSequence, alightSequence }) {
+export function describeRide(layout, { vehicle, passedSequence, boardSequence, alightSequence }) {
   const { path } = layout;
   const stops = layout.stops.filter(
     ({ sequence }) => sequence >= boardSequence && sequence <= alightSequence,
   );
   const boardDistance = stops[0]?.distance ?? 0;
   const alightDistance = stops.at(-1)?.distance ?? Infinity;
-  const { progress, position } = locateVehicle(layout, vehicle);
+  const { progress, position } = locateVehicle(layout, vehicle, passedSequence);
   const rideProgress = Math.min(alightDistance, Math.max(boardDistance, progress));
   const remaining = slicePath(path, rideProgress, alightDistance);
 
   return {
-    stops,
+    stops: stops.map((stop) => ({ ...stop, passed: stop.sequence <= passedSequence })),
     vehiclePosition: position,
     route: slicePath(path, 0, Infinity),
     ridden: slicePath(path, boardDistance, rideProgress),

@@ -1,7 +1,7 @@
 import { byZoom, isEqual } from './expressions.js';
 import { createCollection, createFeature, toCoordinate } from './features.js';
 import {
-  createStopLabelLayer,
+  createTrackLabelLayers,
   getCasingColor,
   getStopFillColor,
   ROUND_LINE,
@@ -11,10 +11,12 @@ import { getLineColor, mixColors } from './lineColor.js';
 import { toMapLabel } from './mapLabel.js';
 
 const LINE_PARTS = ['route', 'ridden', 'remaining'];
+const MAX_EAST_WEST_DEGREES = 27;
 const FADED_FRACTION = 0.62;
 
 /** Bus stops are a block apart, so those between the rider's two wait for a closer zoom. */
-const MIN_STOP_ZOOM = { bus: 12, rail: 10, commuter: 8 };
+const MIN_NAME_ZOOM = { bus: 13, rail: 10, commuter: 8 };
+const MIN_STOP_ZOOM = { bus: 11.3, rail: 10, commuter: 8 };
 
 function createLineOverlay(ride, { color, fadedColor, casingColor }) {
   const createLayer = (id, part, lineColor, width) => ({
@@ -51,7 +53,8 @@ function createStopOverlay({ stops }, route, theme, { color, fadedColor }) {
     createFeature('Point', toCoordinate(stop), {
       name: toMapLabel(stop.name),
       isEnd: index === 0 || index === stops.length - 1,
-      isPassed: Boolean(stop.passed),
+      isEastWest: Math.abs((stop.bearing % 180) - 90) < MAX_EAST_WEST_DEGREES,
+      isPassed: stop.passed,
       rank: getLabelRank(stop, index, stops),
     }),
   );
@@ -69,15 +72,14 @@ function createStopOverlay({ stops }, route, theme, { color, fadedColor }) {
         'circle-stroke-color': ifPassed(fadedColor, color),
       },
     },
-    labels: createStopLabelLayer(theme, {
+    labels: createTrackLabelLayers(theme, {
       id: `${id}-names`,
-      minzoom,
-      filter: isEqual('isEnd', isEnd),
+      minzoom: isEnd ? 0 : MIN_NAME_ZOOM[route.mode],
+      conditions: [isEqual('isEnd', isEnd)],
       layout: {
         'text-size': scaleLabel(textSize, theme),
         'text-radial-offset': 1,
         'text-padding': 5,
-        'text-max-width': 11,
       },
       paint: { 'text-color': ifPassed(theme.colors.secondaryText, theme.colors.text) },
     }),
@@ -103,7 +105,7 @@ function createStopOverlay({ stops }, route, theme, { color, fadedColor }) {
   return {
     id: 'trip-stops',
     data: createCollection(features),
-    layers: [between.circles, ends.circles, between.labels, ends.labels],
+    layers: [between.circles, ends.circles, ...between.labels, ...ends.labels],
   };
 }
 

@@ -20,17 +20,16 @@ const LOOP_SHAPE = [[3000, 0], [-600, 0], [-600, 600], [0, 600], [0, 0], [3000, 
 // prettier-ignore
 const LOOP_STOPS = [[3000, 0], [2000, 0], [1000, 0], [-300, 0], [-600, 300], [-300, 600], [0, 300], [1000, 0], [2000, 0], [3000, 0]];
 
-function layOutLoop(passedSequence = 0) {
+function layOutLoop() {
   const stops = LOOP_STOPS.map((point, index) => ({
     ...getPoint(...point),
     sequence: index + 1,
-    passed: index < passedSequence,
   }));
   return layOutTrip(LOOP_SHAPE, stops);
 }
 
 const describeLoopRide = (passedSequence, vehicle) =>
-  describeRide(layOutLoop(passedSequence), { vehicle, boardSequence: 2, alightSequence: 9 });
+  describeRide(layOutLoop(), { vehicle, passedSequence, boardSequence: 2, alightSequence: 9 });
 
 test('a station that a round trip visits twice has two distances', () => {
   const { stops } = layOutLoop();
