@@ -1,6 +1,6 @@
 import { selectFavorites } from '../alerts/favoritesSlice.js';
 import { refreshEntitlement } from '../premium/billingThunks.js';
-import { selectIsPremium, selectSubscriptionState } from '../premium/entitlementSlice.js';
+import { selectEntitlement } from '../premium/entitlementSlice.js';
 import { refreshAlarmLookups } from './alarmLookupsSlice.js';
 import { selectAlarms } from './alarmsSlice.js';
 import { deliveryChanged, readSystemSettings, selectDelivery } from './deliverySlice.js';
@@ -16,10 +16,8 @@ export const syncBackgroundTask =
     const now = clock.now();
     const hasWork =
       selectFavorites(state).length > 0 || selectAlarms(state).some(({ enabled }) => enabled);
-    // A renewal that is not confirmed yet needs the task in order to be confirmed.
-    const isSubscriber =
-      selectIsPremium(state, now) || selectSubscriptionState(state, now) === 'unconfirmed';
-    const isEnabled = hasWork && isSubscriber;
+    // The tier, not selectIsPremium: an unconfirmed renewal needs the task in order to be confirmed.
+    const isEnabled = hasWork && selectEntitlement(state).tier === 'premium';
     dispatch(
       deliveryChanged({
         backgroundActiveAt: isEnabled ? (selectDelivery(state).backgroundActiveAt ?? now) : null,
@@ -33,8 +31,8 @@ export const refreshInBackground =
   () =>
   async (dispatch, getState, { clock }) => {
     const now = clock.now();
-    if (['grace', 'unconfirmed'].includes(selectSubscriptionState(getState(), now)))
-      await dispatch(refreshEntitlement());
+    const { tier, expiresAt } = selectEntitlement(getState());
+    if (tier === 'premium' && Date.parse(expiresAt) <= now) await dispatch(refreshEntitlement());
     if (selectDelivery(getState()).backgroundActiveAt !== null)
       dispatch(deliveryChanged({ backgroundActiveAt: now }));
     await Promise.all([

@@ -52,17 +52,13 @@ function addAlarmListeners(startListening) {
 
   let nextRefreshAt = 0;
   let failureCount = 0;
-  const hasNewNeeds = whenChanged(
-    selectAlarms,
-    selectIsPremiumNow,
-    selectIsOnline,
-    selectIsForeground,
-  );
+  const hasNewNeeds = whenChanged(selectAlarms, selectIsPremiumNow, selectIsOnline);
   startListening({
     predicate: (action, state, previousState) =>
       selectIsForeground(state) &&
       selectIsOnline(state) &&
-      (hasNewNeeds(action, state, previousState) ||
+      (appForegrounded.match(action) ||
+        hasNewNeeds(action, state, previousState) ||
         (clockTicked.match(action) && selectNow(state) >= nextRefreshAt)),
     async effect(_action, { dispatch, extra: { clock } }) {
       const startedAt = clock.now();
