@@ -9,6 +9,7 @@ export const MAX_STOP_COUNT = 15;
 const FARTHER_RADIUS_METERS = 2000;
 const MAX_FARTHER_STOP_COUNT = 3;
 const NEAREST_BUS_STOP_COUNT = 4;
+const SUGGESTED_STATION_COUNT = 4;
 
 /** Added to the walk in a stop's score, so that a stop 1 minute away does not count double one at 2. */
 const SCORE_OFFSET_MINUTES = 2;
@@ -82,11 +83,14 @@ function selectCoveringStops(matches, filter, walkSpeedMps) {
 const sortByDistance = (stops, point) =>
   stops.map((stop) => ({ stop, distanceMeters: getDistanceMeters(point, stop) })).sort(byDistance);
 
-/** Returns the `count` L and Metra stations nearest to `point`. */
-export const findNearestStations = (catalog, point, count) =>
-  sortByDistance(catalog.stations, point)
-    .slice(0, count)
-    .map(({ stop }) => stop);
+/** Returns the stations nearest to `point`, then the nearest bus stops within 800 m. */
+export function findSuggestedStops(catalog, point) {
+  const stations = sortByDistance(catalog.stations, point).slice(0, SUGGESTED_STATION_COUNT);
+  const busStops = catalog
+    .findStopsWithin(point, NEARBY_RADIUS_METERS)
+    .filter(({ stop }) => stop.mode === 'bus');
+  return [...stations, ...busStops.slice(0, NEAREST_BUS_STOP_COUNT)].map(({ stop }) => stop);
+}
 
 /** Each missing line's nearest station within 2 km; or, with no station so close, the nearest one. */
 function findFartherStations(catalog, point, filter) {

@@ -87,10 +87,9 @@ function getRequiredWords(words) {
 
 function parseQuery(words) {
   const requiredWords = getRequiredWords(words);
-  const code = requiredWords.join('');
   return {
-    code,
-    routeWord: joinWords([code]),
+    code: requiredWords.join(' '),
+    routeWord: joinWords([requiredWords.join('')]),
     nameText: joinWords(requiredWords),
     phrase: ` ${words.filter((word) => word !== 'and' && word !== 'at').join(' ')}`,
     prefixes: requiredWords.map((word) => ` ${word}`),

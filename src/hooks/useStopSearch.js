@@ -1,18 +1,41 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { findSuggestedStops, isInRegion } from '../domain/nearbySet.js';
 import { createSearchIndex, searchStops, sortSearchIndex } from '../domain/stopSearch.js';
+import { useFavorites } from './useFavorites.js';
+import { useOrigin } from './useOrigin.js';
 import { useStopCatalog } from './useStopCatalog.js';
+
+/** State and Madison, which orders the results for a rider with no position in the region. */
+const DOWNTOWN = { lat: 41.882, lon: -87.6278 };
 
 const getSearchIndex = weakMapMemoize(createSearchIndex);
 
-/** Returns the stops that match `query`, best first and then nearest to `point`. */
-export function useStopSearch(query, point) {
+/**
+ * Returns { stops, isSuggested, point }: the matches of `query`, or for a blank one the rider's
+ * favorites and the closest stops. `point` is the rider's position in the region, or null.
+ */
+export function useStopSearch(query) {
   const catalog = useStopCatalog();
+  const favorites = useFavorites();
+  const { anchor } = useOrigin();
+  // Fixed at the first render, so that results keep their order while the rider moves.
+  const [point] = useState(anchor && isInRegion(anchor) ? anchor : null);
+  const center = point ?? DOWNTOWN;
+  const isSuggested = query.trim() === '';
+
   // The index is built in a second render, so that the screen opens first.
   const hasOpened = useDeferredValue(true, false);
   const index = useMemo(
-    () => (hasOpened ? sortSearchIndex(getSearchIndex(catalog), point) : []),
-    [catalog, hasOpened, point],
+    () => (hasOpened ? sortSearchIndex(getSearchIndex(catalog), center) : []),
+    [catalog, center, hasOpened],
   );
-  return useMemo(() => searchStops(index, query), [index, query]);
+
+  const stops = useMemo(() => {
+    if (!isSuggested) return searchStops(index, query);
+    const favoriteStops = favorites.map(({ stopId }) => catalog.getStop(stopId)).filter(Boolean);
+    return [...new Set([...favoriteStops, ...findSuggestedStops(catalog, center)])];
+  }, [catalog, center, favorites, index, isSuggested, query]);
+
+  return { stops, isSuggested, point };
 }

@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Divider from '../components/common/Divider.js';
 import EmptyState from '../components/common/EmptyState.js';
@@ -13,47 +13,36 @@ import TextField from '../components/common/TextField.js';
 import StartingPointOptions from '../components/search/StartingPointOptions.js';
 import StopResultRow from '../components/search/StopResultRow.js';
 import { RADII, SPACING } from '../config/theme.js';
-import { findNearestStations, isInRegion } from '../domain/nearbySet.js';
-import { useOrigin } from '../hooks/useOrigin.js';
-import { useStopCatalog } from '../hooks/useStopCatalog.js';
 import { useStopSearch } from '../hooks/useStopSearch.js';
-import { useTheme } from '../hooks/useTheme.js';
+import { createUseStyles } from '../hooks/useTheme.js';
 import { manualPointChosen } from '../store/boards/locationSlice.js';
 
-/** State and Madison, which orders the results for a rider with no position in the region. */
-const DOWNTOWN = { lat: 41.882, lon: -87.6278 };
+const TITLES = { stop: 'Search', point: 'Starting point', alarm: 'Alarm for which stop?' };
 
-const SUGGESTION_COUNT = 6;
 const MAX_QUERY_LENGTH = 80;
 
-/** With params.purpose 'stop' a result opens Stop Detail; with 'point' it becomes the manual point. */
+/** By params.purpose, a result opens Stop Detail, becomes the manual point or starts an alarm. */
 const SearchScreen = ({ navigation, route: { params } }) => {
+  const { purpose } = params;
+  const styles = useStyles();
   const dispatch = useDispatch();
-  const { colors } = useTheme();
   const contentStyle = useContentStyle();
-  const catalog = useStopCatalog();
-  const { anchor } = useOrigin();
-  // Fixed when the screen opens, so that results keep their order while the rider moves.
-  const [point] = useState(anchor && isInRegion(anchor) ? anchor : null);
   const [query, setQuery] = useState('');
-  const matches = useStopSearch(query, point ?? DOWNTOWN);
-  const suggestions = useMemo(
-    () => findNearestStations(catalog, point ?? DOWNTOWN, SUGGESTION_COUNT),
-    [catalog, point],
-  );
-  const hasQuery = query.trim() !== '';
-  const stops = hasQuery ? matches : suggestions;
+  const { stops, isSuggested, point } = useStopSearch(query);
 
-  function selectStop({ id, lat, lon, name }) {
-    if (params.purpose === 'stop') return navigation.navigate('StopDetail', { stopId: id });
-    dispatch(manualPointChosen({ lat, lon, name }));
-    return navigation.goBack();
+  function selectStop({ id: stopId, lat, lon, name }) {
+    if (purpose === 'stop') navigation.navigate('StopDetail', { stopId });
+    else if (purpose === 'alarm') navigation.replace('AlarmEditor', { stopId });
+    else {
+      dispatch(manualPointChosen({ lat, lon, name }));
+      navigation.goBack();
+    }
   }
 
   const renderStop = ({ item, index }) => (
     <View
       style={[
-        { backgroundColor: colors.surface },
+        styles.row,
         index === 0 && styles.firstRow,
         index === stops.length - 1 && styles.lastRow,
       ]}
@@ -64,11 +53,11 @@ const SearchScreen = ({ navigation, route: { params } }) => {
   );
 
   return (
-    <Screen hasOwnList title={params.purpose === 'stop' ? 'Search' : 'Starting point'}>
+    <Screen hasOwnList title={TITLES[purpose]}>
       <TextField
         label="Stop name, route or stop number"
         isLabelHidden
-        placeholder="Stop, route or stop number"
+        placeholder="Stop, route or number"
         icon={Search}
         autoFocus
         autoCorrect={false}
@@ -97,12 +86,12 @@ const SearchScreen = ({ navigation, route: { params } }) => {
         keyboardDismissMode="on-drag"
         contentContainerStyle={[contentStyle, styles.content]}
         ListHeaderComponent={
-          hasQuery ? null : (
+          isSuggested ? (
             <View style={styles.header}>
-              <StartingPointOptions purpose={params.purpose} />
-              <SectionLabel>{point ? 'Nearest stations' : 'Downtown stations'}</SectionLabel>
+              {purpose !== 'alarm' && <StartingPointOptions purpose={purpose} />}
+              <SectionLabel>Suggestions</SectionLabel>
             </View>
-          )
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState
@@ -117,12 +106,13 @@ const SearchScreen = ({ navigation, route: { params } }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles(({ colors }) => ({
   field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   content: { gap: 0 },
   header: { gap: SPACING.md, marginBottom: SPACING.sm },
+  row: { backgroundColor: colors.surface },
   firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-});
+}));
 
 export default SearchScreen;
