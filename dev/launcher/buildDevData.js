@@ -21,7 +21,7 @@ const INPUT_PATHS = [
   'scripts',
   'server/timetable',
   'src/config/map.js',
-  'src/domain/map/basemapLayers.js',
+  'src/domain/map',
   'src/domain/stopList.js',
 ];
 

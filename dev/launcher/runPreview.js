@@ -54,7 +54,7 @@ export async function runPreview({ isPhone, serverPort, metroPort, env }) {
 
   const metro = spawnExpo({
     entryName: isPhone ? 'phone' : 'browser',
-    args: ['start', '--port', String(metroPort), ...(isPhone ? ['--dev-client'] : [])],
+    args: ['start', '--port', String(metroPort), isPhone ? '--dev-client' : '--localhost'],
     env: { EXPO_PUBLIC_DEV_SERVER_PORT: String(devServer.port) },
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => metro.kill(signal));

@@ -4,7 +4,7 @@ import { RAIL_LINES } from './railLines.js';
 import {
   createCalendarRows,
   createShapeRows,
-  formatGtfsTime,
+  createStopTimeColumns,
   listStartMinutes,
   SERVICE_ID,
 } from './schedule.js';
@@ -49,20 +49,13 @@ const createStopRow = (stop) => ({
   wheelchair_boarding: stop.isStepFree ? 1 : 2,
 });
 
-function createStopTimeRows({ tripId, pattern, startMinute }) {
-  return pattern.stops.map((stop, index) => {
-    const time = formatGtfsTime(startMinute * 60 + stop.elapsedSeconds);
-    return {
-      trip_id: tripId,
-      arrival_time: time,
-      departure_time: time,
-      stop_id: stop.stopId,
-      stop_sequence: index + 1,
-      stop_headsign: stop.headsign,
-      pickup_type: 0,
-    };
-  });
-}
+const createStopTimeRows = (trip) =>
+  trip.pattern.stops.map((stop, index) => ({
+    ...createStopTimeColumns(trip, stop),
+    stop_sequence: index + 1,
+    stop_headsign: stop.headsign,
+    pickup_type: 0,
+  }));
 
 /** Returns the rows of each GTFS file. As in CTA's feed, only stop_times has a headsign. */
 export function createCtaTables(year) {

@@ -2,7 +2,7 @@ import { METRA_LINES, STATION_IDS_WITH_UNKNOWN_ACCESS } from './metraLines.js';
 import {
   createCalendarRows,
   createShapeRows,
-  formatGtfsTime,
+  createStopTimeColumns,
   listStartMinutes,
   SERVICE_ID,
   timeStops,
@@ -61,20 +61,13 @@ function listTrips(line, directionId) {
     });
 }
 
-function createStopTimeRows({ tripId, stops, startMinute }) {
-  return stops.map((stop) => {
-    const time = formatGtfsTime(startMinute * 60 + stop.elapsedSeconds);
-    return {
-      trip_id: tripId,
-      arrival_time: time,
-      departure_time: time,
-      stop_id: stop.stopId,
-      stop_sequence: stop.sequence,
-      pickup_type: 0,
-      drop_off_type: 0,
-    };
-  });
-}
+const createStopTimeRows = (trip) =>
+  trip.stops.map((stop) => ({
+    ...createStopTimeColumns(trip, stop),
+    stop_sequence: stop.sequence,
+    pickup_type: 0,
+    drop_off_type: 0,
+  }));
 
 /** Returns the rows of each GTFS file. */
 export function createMetraTables(year) {

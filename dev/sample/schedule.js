@@ -69,3 +69,9 @@ export function createCalendarRows(year) {
     },
   ];
 }
+
+/** Returns the stop_times columns that both agencies have, for a stop that `timeStops` returned. */
+export function createStopTimeColumns({ tripId, startMinute }, stop) {
+  const time = formatGtfsTime(startMinute * 60 + stop.elapsedSeconds);
+  return { trip_id: tripId, arrival_time: time, departure_time: time, stop_id: stop.stopId };
+}

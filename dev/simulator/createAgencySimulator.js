@@ -29,7 +29,7 @@ export function createAgencySimulator({ getTimetable, clock }) {
   const findOutage = (agencyId) =>
     scenario
       .getState()
-      .events.find((event) => event.type === 'feedOutage' && event.agencyId === agencyId);
+      .events.findLast((event) => event.type === 'feedOutage' && event.agencyId === agencyId);
 
   /** Returns a response body: a protobuf Buffer, or an object for CTA's alerts. */
   function buildFeed(agencyId, feedName) {
