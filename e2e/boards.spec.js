@@ -28,7 +28,7 @@ test('a countdown is the server’s prediction less the current time', async ({
   page,
   scenario,
 }) => {
-  const { departures } = await scenario.fetchDepartures('cta:1298');
+  const departures = await scenario.fetchDepartures('cta:1298');
   const minutes = Math.floor(
     (Date.parse(departures[0].predictedAt) - scenario.getNow()) / MINUTE_MS,
   );

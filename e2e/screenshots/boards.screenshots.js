@@ -26,15 +26,19 @@ test('nearby downtown, with its filters', async ({ app, page, captureScreen }) =
 
 test('nearby with cancelled and untracked departures and an outage', async ({
   app,
+  page,
   scenario,
   captureScreen,
 }) => {
   await scenario.addEvent({ type: 'cancellation', routeId: 'cta:77' });
   await scenario.addEvent({ type: 'silentVehicle', routeId: 'cta:22' });
   await scenario.addEvent({ type: 'elevatorOutage', stopId: 'cta:41320' });
-  await scenario.advanceTime(10 * MINUTE_MS);
+  await scenario.advanceTime(60 * MINUTE_MS);
   await app.open();
   await captureScreen('nearby-disrupted');
+
+  await page.getByRole('checkbox', { name: 'L trains only' }).click();
+  await captureScreen('nearby-outage');
 });
 
 test('nearby offline', async ({ app, page, scenario, captureScreen }) => {
@@ -149,6 +153,7 @@ test('offline schedule', async ({ app, page, scenario, captureScreen }) => {
 
   await tapButton(page, 'Back');
   await openTab(page, 'Nearby');
+  await page.getByRole('checkbox', { name: 'L trains only' }).click();
   await app.setOnline(false);
   await scenario.advanceTime(5 * MINUTE_MS);
   await expect(page.getByText('L times are from your offline schedule.')).toBeVisible();

@@ -5,7 +5,7 @@ const MAX_RESULT_COUNT = 40;
 /** Lower than MAX_RESULT_COUNT, so that a long route leaves room for the stop with its number. */
 const MAX_RANK_RESULT_COUNT = 30;
 
-/** Each retry with two words joined scans the whole index. */
+/** A longer query is not retried with two words joined, since each retry costs a scan. */
 const MAX_JOINED_WORD_COUNT = 4;
 
 /** Words that riders add and stop names mostly omit. A query need not match them. */
@@ -55,12 +55,14 @@ export function createSearchIndex(catalog) {
     const nameText = joinWords(splitWords(stop.name));
     const routeText = joinWords(stop.routeIds.map((routeId) => wordsByRouteId.get(routeId)));
     const code = stop.mode === 'rail' ? null : getStopCode(stop);
+    const keyText = nameText + routeText;
     return {
       stop,
       code,
       nameText,
       routeText,
-      allText: `${nameText}${routeText}${stop.direction?.toLowerCase() ?? ''}`,
+      keyText,
+      allText: keyText + (stop.direction?.toLowerCase() ?? ''),
     };
   });
 }
@@ -115,19 +117,19 @@ function getRank({ stop, code, nameText, routeText, allText }, query) {
   return nameText.startsWith(query.phrase) ? RANKS.stopPrefix : RANKS.stopKeywords;
 }
 
-function findMatches(index, words) {
+function findMatches(candidates, words) {
   const query = parseQuery(words);
-  const [firstPrefix] = query.prefixes;
   const stopsByRank = Object.values(RANKS).map(() => []);
   const prefixMatches = stopsByRank[RANKS.stopPrefix];
-  for (const entry of index) {
-    // These tests rule out most entries cheaply. One letter starts a word in half of all bus stops,
-    // so once enough match by name, only a route or a stop number can still rank higher.
-    const isOutranked = prefixMatches.length >= MAX_RANK_RESULT_COUNT && entry.stop.mode === 'bus';
-    const mayMatch = isOutranked
-      ? entry.routeText.includes(query.routeWord)
-      : entry.allText.includes(firstPrefix);
-    const rank = mayMatch || entry.code === query.code ? getRank(entry, query) : null;
+  for (const entry of candidates) {
+    // One letter starts a word in thousands of bus stops. Once enough match by name, only a route or
+    // a stop number can still rank higher.
+    const isOutranked =
+      prefixMatches.length >= MAX_RANK_RESULT_COUNT &&
+      entry.stop.mode === 'bus' &&
+      entry.code !== query.code &&
+      !entry.routeText.includes(query.routeWord);
+    const rank = isOutranked ? null : getRank(entry, query);
     if (rank !== null) stopsByRank[rank].push(entry.stop);
   }
   return stopsByRank
@@ -136,14 +138,14 @@ function findMatches(index, words) {
 }
 
 /** Riders split names that the feed joins: "o hare", "mc cormick". */
-function findJoinedMatches(index, words) {
+function findJoinedMatches(candidates, words) {
   for (let position = 0; position < words.length - 1; position++) {
     const joinedWords = [
       ...words.slice(0, position),
       words[position] + words[position + 1],
       ...words.slice(position + 2),
     ];
-    const matches = findMatches(index, joinedWords);
+    const matches = findMatches(candidates, joinedWords);
     if (matches.length > 0) return matches;
   }
   return [];
@@ -153,8 +155,14 @@ function findJoinedMatches(index, words) {
 export function searchStops(index, query) {
   const words = splitWords(removeAccents(query));
   if (words.length === 0) return [];
-  const matches = findMatches(index, words);
+  // The only scan of the whole index. It leaves out directions, which a quarter of all stops share.
+  const { prefixes, code } = parseQuery(words);
+  const keyPrefix = prefixes.find((prefix) => !prefix.endsWith('bound')) ?? prefixes[0];
+  const candidates = index.filter(
+    (entry) => entry.keyText.includes(keyPrefix) || entry.code === code,
+  );
+  const matches = findMatches(candidates, words);
   return matches.length > 0 || words.length > MAX_JOINED_WORD_COUNT
     ? matches
-    : findJoinedMatches(index, words);
+    : findJoinedMatches(candidates, words);
 }

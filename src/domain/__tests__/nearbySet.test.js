@@ -129,15 +129,13 @@ describe('for any set of stops', () => {
   };
   const stopsArbitrary = fc
     .array(
-      fc
-        .constantFrom('bus', 'bus', 'bus', 'rail', 'commuter')
-        .chain((mode) =>
-          fc.record({
-            mode: fc.constant(mode),
-            routeIds: fc.subarray(ROUTE_IDS[mode], { minLength: 1, maxLength: 3 }),
-            meters: fc.integer({ min: 1, max: 1100 }),
-          }),
-        ),
+      fc.constantFrom('bus', 'bus', 'bus', 'rail', 'commuter').chain((mode) =>
+        fc.record({
+          mode: fc.constant(mode),
+          routeIds: fc.subarray(ROUTE_IDS[mode], { minLength: 1, maxLength: 3 }),
+          meters: fc.integer({ min: 1, max: 1100 }),
+        }),
+      ),
       { maxLength: 80, size: 'max' },
     )
     // The fraction keeps distances distinct, and off the 800 m boundary.

@@ -42,6 +42,7 @@ test.each([
   ['otc', 'Ogilvie'],
   ['belmont brown line', 'Belmont'],
   ['belmont westbound', 'Belmont & Halsted'],
+  ['westbound belmont', 'Belmont & Halsted'],
   ['9293', 'Belmont & Halsted'],
   ['Stop #9293', 'Belmont & Halsted'],
 ])('"%s" finds %s first', (query, expectedName) => {
