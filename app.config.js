@@ -93,7 +93,7 @@ export default {
             minHeight: '110dp',
             targetCellWidth: 4,
             targetCellHeight: 2,
-            resizeMode: 'horizontal',
+            resizeMode: 'horizontal|vertical',
             updatePeriodMillis: 1_800_000, // Android's minimum: 30 minutes.
           },
         ],

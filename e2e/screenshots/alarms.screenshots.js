@@ -30,6 +30,9 @@ test('alarm editor', async ({ app, page, captureScreen }) => {
   await app.open({ isPremium: true });
   await openAlarmEditor(app, BELMONT_LINK);
   await captureScreen('alarm-editor');
+  await page.getByRole('button', { expanded: false }).click();
+  await captureScreen('alarm-editor-directions');
+  await getChoice(page, 'Brown Line to Loop').click();
 
   await getChoice(page, 'Custom').click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
@@ -90,10 +93,9 @@ test('stop alert and lock screen', async ({ app, page, scenario, captureScreen }
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Lock screen, off' }).click();
-  await page.getByRole('switch').click();
   await captureScreen('lock-screen');
   await app.setFake('lockScreen', { isAllowed: false });
-  await app.setForeground(true);
+  await page.getByRole('switch').click();
   await captureScreen('lock-screen-blocked');
 });
 

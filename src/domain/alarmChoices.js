@@ -4,6 +4,9 @@ import { isDependable } from './catchStatus.js';
 
 const DEFAULT_LEAD_MINUTES = 10;
 
+/** Keeps a suggested alarm from ringing before the rider has saved it. */
+const EDITING_MARGIN_MINUTES = 3;
+
 export const getHour = (departureTime) => Number(departureTime.slice(0, 2));
 
 export const getHourStart = (hour) => `${String(hour).padStart(2, '0')}:00`;
@@ -23,7 +26,7 @@ export function listDirections(records) {
 
 /** Returns a new alarm for the stop's first departure that leaves time for the default lead. */
 export function suggestAlarm(stopId, departures, now) {
-  const earliestTime = now + DEFAULT_LEAD_MINUTES * MINUTE_MS;
+  const earliestTime = now + (DEFAULT_LEAD_MINUTES + EDITING_MARGIN_MINUTES) * MINUTE_MS;
   const departure = departures.find(
     (item) => isDependable(item) && Date.parse(item.scheduledAt) > earliestTime,
   );

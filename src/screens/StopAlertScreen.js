@@ -44,7 +44,7 @@ const StopAlertScreen = () => {
         <SwitchRow
           icon={BellRing}
           title="Alert me before my stop"
-          subtitle="With sound and vibration, on every trip"
+          subtitle="With sound, on every trip"
           isOn={isOn}
           onChange={handleSwitch}
         />

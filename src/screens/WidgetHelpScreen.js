@@ -93,7 +93,7 @@ const WidgetHelpScreen = ({ navigation }) => {
         <ListRow
           icon={Star}
           title="Choose the stops"
-          subtitle="Widgets show your first two favorites"
+          subtitle="Widgets show your first two favorites. Star one route to see only that."
           onPress={() => navigation.popTo('Tabs', { screen: 'Favorites' })}
         />
       </Card>

@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MINUTE_MS } from '../../config/constants.js';
 import { describeFireTime } from '../../domain/alarmText.js';
 import { getDepartureTime, isDependable } from '../../domain/catchStatus.js';
-import { getStopKind } from '../../domain/stopText.js';
 import { useAlarmForm } from '../../hooks/useAlarmForm.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePremiumGate } from '../../hooks/usePremiumGate.js';
@@ -84,9 +83,7 @@ const AlarmForm = ({ stopId, savedAlarm }) => {
       }
     >
       <NotificationNotice subject="your alarm" />
-      <SectionLabel>
-        {stop ? `From ${stop.name} · ${getStopKind(stop)}` : 'Route and direction'}
-      </SectionLabel>
+      <SectionLabel>{stop ? `From ${stop.name}` : 'Route and direction'}</SectionLabel>
       {directions.length > 0 && (
         <DirectionField directions={directions} value={draft} onChange={changeDraft} />
       )}

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
 
 /** Wraps chips onto as many lines as they need. */
-const ChipGroup = ({ label, role = 'radiogroup', children }) => (
-  <View role={role} aria-label={label} style={styles.group}>
+const ChipGroup = ({ label, role = 'radiogroup', style, children }) => (
+  <View role={role} aria-label={label} style={[styles.group, style]}>
     {children}
   </View>
 );

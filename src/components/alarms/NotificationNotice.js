@@ -16,7 +16,7 @@ const NotificationNotice = ({ subject }) => {
       <Notice
         icon={Bell}
         title="Allow notifications"
-        message={`so ${subject} can reach you with your phone in your pocket.`}
+        message={`so ${subject} can reach you.`}
         actions={[{ label: 'Allow', onPress: () => dispatch(requestNotificationPermission()) }]}
       />
     );

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../config/theme.js';
 import { formatWeekdays } from '../../domain/alarmText.js';
 import { WEEKDAY_NAMES } from '../../utils/chicagoTime.js';
 import Card from '../common/Card.js';
@@ -31,11 +33,12 @@ const RepeatField = ({ weekdays, onChange }) => {
     <Card isPadded>
       <SegmentedControl label="Repeat" options={OPTIONS} value={mode} onChange={changeMode} />
       {mode === CUSTOM && (
-        <ChipGroup role="group" label="Days">
+        <ChipGroup role="group" label="Days" style={styles.days}>
           {WEEKDAY_NAMES.map((name, day) => (
             <Chip
               key={name}
-              text={name.slice(0, 3)}
+              text={name.slice(0, 2)}
+              style={styles.day}
               label={name}
               isSelected={weekdays.includes(day)}
               onPress={() => toggleDay(day)}
@@ -46,5 +49,11 @@ const RepeatField = ({ weekdays, onChange }) => {
     </Card>
   );
 };
+
+// Seven 44 point targets share a line on a 390 point screen.
+const styles = StyleSheet.create({
+  days: { gap: SPACING.xxs, justifyContent: 'center' },
+  day: { paddingHorizontal: SPACING.sm },
+});
 
 export default RepeatField;

@@ -18,12 +18,22 @@ const WidgetPreviewColumn = ({ column }) => (
             {headsign}
           </AppText>
         </View>
-        <AppText {...LINE} variant="row" weight="bold">
-          {times[0]}
-          <AppText variant="secondary" weight="medium" color="secondaryText">
-            {times.slice(1).map((time) => `  ${time}`)}
+        <View style={styles.times}>
+          <AppText {...LINE} variant="row" weight="bold">
+            {times[0]}
           </AppText>
-        </AppText>
+          {times.slice(1).map((time, index) => (
+            <AppText
+              key={index}
+              {...LINE}
+              variant="secondary"
+              weight="medium"
+              color="secondaryText"
+            >
+              {time}
+            </AppText>
+          ))}
+        </View>
       </View>
     ))}
     {column.rows.length === 0 && (
@@ -37,6 +47,7 @@ const WidgetPreviewColumn = ({ column }) => (
 const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  times: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   headsign: { flex: 1 },
 });
 
