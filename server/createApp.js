@@ -1,4 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -12,11 +11,10 @@ import { createEntitlementRoutes } from './routes/entitlementRoutes.js';
 import { createHealthRoutes } from './routes/healthRoutes.js';
 import { createHolidayRoutes } from './routes/holidayRoutes.js';
 import { createOfflineScheduleRoutes } from './routes/offlineScheduleRoutes.js';
+import { COMPRESSION_OPTIONS } from './routes/sendGzippedJson.js';
 import { createShareRoutes } from './routes/shareRoutes.js';
 import { createTelemetryRoutes } from './routes/telemetryRoutes.js';
 import { createTripRoutes } from './routes/tripRoutes.js';
-
-export const COMPRESSION_OPTIONS = { level: zlibConstants.Z_BEST_SPEED };
 
 /** A cached departures URL would record where a rider was, and every response ages in seconds. */
 function forbidCaching(_request, response, next) {

@@ -50,13 +50,17 @@ export function createTripIndex({ agency, timetable, liveTrips, feedTime }) {
   };
 }
 
+const hasSameStops = ({ gtfsStopIds }, other) =>
+  gtfsStopIds.length === other.gtfsStopIds.length &&
+  gtfsStopIds.every((stopId, position) => stopId === other.gtfsStopIds[position]);
+
 /** Moves live trips to a new timetable version, which has other patterns and GTFS trip ids. */
 export function migrateLiveTrips(liveTrips, timetable) {
   const migratedTrips = new Map();
   for (const [tripId, liveTrip] of liveTrips) {
     const { isAdded, pattern } = liveTrip.instance;
     const instance = isAdded ? liveTrip.instance : timetable.getInstance(tripId);
-    if (instance?.pattern.gtfsStopIds.join() === pattern.gtfsStopIds.join()) {
+    if (instance && hasSameStops(instance.pattern, pattern)) {
       migratedTrips.set(tripId, { ...liveTrip, instance });
     }
   }

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { validateRequest } from '../middleware/validateRequest.js';
 import { DAY_MS, MINUTE_MS } from '../timetable/serviceDates.js';
+import { sendGzippedJson } from './sendGzippedJson.js';
 
 const MAX_STOP_IDS = 40;
 const MAX_STOP_ID_LENGTH = 64;
@@ -40,7 +41,7 @@ export function createDepartureRoutes({ departureService, clock }) {
       .optional(),
   });
 
-  return Router().get('/v1/departures', validateRequest({ query }), (_request, response) => {
-    response.json(departureService.getDepartures(response.locals.query));
+  return Router().get('/v1/departures', validateRequest({ query }), (request, response) => {
+    sendGzippedJson(request, response, departureService.getDepartures(response.locals.query));
   });
 }

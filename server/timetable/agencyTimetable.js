@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { describeError } from '../feeds/fetchUpstream.js';
 import { createRepeatingTask } from '../feeds/repeatingTask.js';
 import { fetchGtfsZip } from './fetchGtfsZip.js';
@@ -12,6 +13,16 @@ const MIN_REQUESTED_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 export const isTimetableCurrent = (timetable, now) =>
   Boolean(timetable) && timetable.startsAt <= now && now < timetable.expiresAt;
 
+/** Builds the current trip instances between requests, rather than all in the first one. */
+async function preloadTrips(timetable, now) {
+  for (const serviceDay of timetable.getServiceDays(now, now)) {
+    for (const pattern of timetable.patterns) {
+      serviceDay.getInstances(pattern);
+      await setImmediate();
+    }
+  }
+}
+
 /** Holds one agency's timetable, and replaces it whole when the source has a valid new version. */
 export function createAgencyTimetable({ agencyId, source, config, clock, logger }) {
   const cache = createTimetableCache({ cacheDirectory: config.cacheDirectory, agencyId, source });
@@ -23,8 +34,11 @@ export function createAgencyTimetable({ agencyId, source, config, clock, logger 
   let lastError = null;
   let failureCount = 0;
 
-  const importZip = (zipPath) =>
-    importTimetableInWorker({ agencyId, zipPath, signal: shutdown.signal });
+  async function importZip(zipPath) {
+    const timetable = await importTimetableInWorker({ agencyId, zipPath, signal: shutdown.signal });
+    await preloadTrips(timetable, clock.now());
+    return timetable;
+  }
 
   function install(timetable, version) {
     current = { timetable, version };

@@ -5,24 +5,28 @@ export const NO_TIME = -1;
 export const NO_PICKUP = 1;
 export const NO_DROP_OFF = 2;
 
-const INITIAL_CAPACITY = 1 << 12;
+/**
+ * Holds CTA's 6 million rows without growing. Pages that are never written take no memory, and the
+ * allocator returns blocks this large to the system, where it would keep smaller ones.
+ */
+const INITIAL_CAPACITY = 9_000_000;
 
-/** Memoizes `getValue` by text, since a feed repeats each time and headsign thousands of times. */
-function memoize(getValue) {
-  const values = new Map();
+/** Remembers the last result, since consecutive rows nearly always share their trip and headsign. */
+function memoizeLast(getValue) {
+  let lastText;
+  let lastValue;
   return (text) => {
-    let value = values.get(text);
-    if (value === undefined) {
-      value = getValue(text.trim());
-      values.set(text, value);
+    if (text !== lastText) {
+      lastText = text;
+      lastValue = getValue(text);
     }
-    return value;
+    return lastValue;
   };
 }
 
 function parseTime(text) {
   if (text === '') return NO_TIME;
-  const seconds = parseGtfsTime(text);
+  const seconds = parseGtfsTime(text.trim());
   if (seconds === null) throw new Error(`the time "${text}" is not HH:MM:SS`);
   return seconds;
 }
@@ -66,13 +70,13 @@ function createIndexLookup(records) {
  * trip or stop is skipped and counted.
  */
 export async function parseStopTimes(archive, { trips, stops }) {
-  const getTripIndex = createIndexLookup(trips);
+  const getTripIndex = memoizeLast(createIndexLookup(trips));
   const getStopIndex = createIndexLookup(stops);
-  const getTime = memoize(parseTime);
-  const headsigns = [''];
-  const getHeadsignIndex = memoize((text) => {
-    const index = headsigns.indexOf(text);
-    return index === -1 ? headsigns.push(text) - 1 : index;
+  const headsignIndexes = new Map();
+  const getHeadsignIndex = memoizeLast((text) => {
+    const headsign = text.trim();
+    if (!headsignIndexes.has(headsign)) headsignIndexes.set(headsign, headsignIndexes.size);
+    return headsignIndexes.get(headsign);
   });
   let table = createTable(INITIAL_CAPACITY);
   let rowCount = 0;
@@ -81,14 +85,8 @@ export async function parseStopTimes(archive, { trips, stops }) {
   const requiredColumns = ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'];
   await archive.readRows('stop_times.txt', requiredColumns, (columns) => {
     const getOptional = (row, index) => (index === undefined ? '' : row[index]);
-    let tripId;
-    let tripIndex;
-
     return (row) => {
-      if (row[columns.trip_id] !== tripId) {
-        tripId = row[columns.trip_id];
-        tripIndex = getTripIndex(tripId);
-      }
+      const tripIndex = getTripIndex(row[columns.trip_id]);
       const stopIndex = getStopIndex(row[columns.stop_id]);
       if (tripIndex === undefined || stopIndex === undefined) {
         skippedRowCount += 1;
@@ -99,7 +97,7 @@ export async function parseStopTimes(archive, { trips, stops }) {
       table.tripIndexes[rowCount] = tripIndex;
       table.stopIndexes[rowCount] = stopIndex;
       table.sequences[rowCount] = parseSequence(row[columns.stop_sequence]);
-      table.times[rowCount] = getTime(row[columns.departure_time] || row[columns.arrival_time]);
+      table.times[rowCount] = parseTime(row[columns.departure_time] || row[columns.arrival_time]);
       table.headsignIndexes[rowCount] = getHeadsignIndex(getOptional(row, columns.stop_headsign));
       table.restrictions[rowCount] =
         (isUnavailable(getOptional(row, columns.pickup_type)) ? NO_PICKUP : 0) |
@@ -108,5 +106,5 @@ export async function parseStopTimes(archive, { trips, stops }) {
     };
   });
 
-  return { ...table, headsigns, rowCount, skippedRowCount };
+  return { ...table, headsigns: [...headsignIndexes.keys()], rowCount, skippedRowCount };
 }

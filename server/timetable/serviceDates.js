@@ -18,10 +18,21 @@ export function parseGtfsDate(text) {
   return Number.isInteger(dayNumber) && toDate(dayNumber) === date ? dayNumber : null;
 }
 
+const GTFS_TIME = /^\d\d?:[0-5]\d:[0-5]\d$/;
+
+const readDigit = (text, index) => (index < 0 ? 0 : text.charCodeAt(index) - '0'.charCodeAt(0));
+const readTwoDigits = (text, index) => readDigit(text, index) * 10 + readDigit(text, index + 1);
+
 /** Returns the seconds of an 'HH:MM:SS' time, which can be past 24:00, or null if it is not one. */
 export function parseGtfsTime(text) {
-  const match = /^(\d{1,2}):([0-5]\d):([0-5]\d)$/.exec(text);
-  return match && match[1] * 3600 + match[2] * 60 + Number(match[3]);
+  if (!GTFS_TIME.test(text)) return null;
+  // Reading digits in place is several times faster than capture groups, for millions of rows.
+  const { length } = text;
+  return (
+    readTwoDigits(text, length - 8) * 3600 +
+    readTwoDigits(text, length - 5) * 60 +
+    readTwoDigits(text, length - 2)
+  );
 }
 
 /** Returns the calendar date in Chicago at an instant. */
