@@ -27,8 +27,11 @@ export const api = createApi({
 });
 
 /** Thunk: requests a query endpoint now. Resolves to its data, or rejects with the error above. */
-export const fetchQuery = (endpoint, argument) => (dispatch) =>
-  dispatch(endpoint.initiate(argument, { forceRefetch: true, subscribe: false })).unwrap();
+export const fetchQuery = (endpoint, argument) => (dispatch) => {
+  // Without a subscription, the expiry of the previous cached result would abort this request.
+  const request = dispatch(endpoint.initiate(argument, { forceRefetch: true }));
+  return request.unwrap().finally(request.unsubscribe);
+};
 
 /** Thunk: the same for a mutation endpoint. */
 export const sendMutation = (endpoint, argument) => (dispatch) =>
