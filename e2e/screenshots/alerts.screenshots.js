@@ -23,6 +23,8 @@ test('stop detail', async ({ app, page, scenario, captureScreen }) => {
   await captureScreen('stop-detail');
 
   await getButton(page, 'Add to favorites').click();
+  // Playwright would scroll the page to reach a row of a sheet that is still rising.
+  await expect(page.getByText('0 of 3 favorites')).toBeInViewport({ ratio: 1 });
   await page.getByRole('checkbox', { name: 'Red Line only' }).click();
   await captureScreen('favorite-options');
 });

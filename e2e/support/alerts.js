@@ -64,7 +64,7 @@ export async function serveManyAlerts(page) {
   await alertService.stop();
   await upstream.close();
 
-  const alerts = alertService.getAlerts();
+  const { alerts } = alertService.getReport();
   await page.route('**/v1/alerts', (route) => route.fulfill({ json: { alerts } }));
   return alerts;
 }

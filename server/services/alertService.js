@@ -2,6 +2,7 @@ import { createAlertFeed } from '../feeds/alerts/alertFeed.js';
 import { ctaAlerts } from '../feeds/alerts/ctaAlerts.js';
 import { mergeDuplicates } from '../feeds/alerts/mergeDuplicates.js';
 import { metraAlerts } from '../feeds/alerts/metraAlerts.js';
+import { SECOND_MS } from '../timetable/serviceDates.js';
 
 const SOURCES = [ctaAlerts, metraAlerts];
 
@@ -15,6 +16,14 @@ const toAlertRecord = ({ startsAt, endsAt, summary, ...fields }) => ({
   activeFrom: toIsoTime(startsAt),
   activeTo: toIsoTime(endsAt),
 });
+
+function listActiveAlerts(alertLists, now) {
+  const isActive = ({ startsAt, endsAt }) => startsAt <= now && (endsAt === null || now < endsAt);
+  return alertLists
+    .flatMap((alerts) => mergeDuplicates(alerts.filter(isActive)))
+    .sort((a, b) => b.startsAt - a.startsAt)
+    .map(toAlertRecord);
+}
 
 function getFeedStatus(feed) {
   if (!feed) return 'unconfigured';
@@ -38,23 +47,36 @@ export function createAlertService(context) {
   const mapAgencies = (getValue) =>
     Object.fromEntries(feedEntries.map(([agencyId, feed]) => [agencyId, getValue(feed)]));
 
-  /** Returns the alerts in effect, newest first. */
-  function getAlerts() {
+  let cache = { inputs: [], report: null };
+
+  /**
+   * Returns { alerts, feedStatuses }: the alerts in effect, newest first, and for each agency "live",
+   * "stale" (failing), "unavailable" (never read) or "unconfigured". Every board polls this, so one
+   * object serves until a feed's state changes or a second has passed.
+   */
+  function getReport() {
     const now = context.clock.now();
-    const isActive = ({ startsAt, endsAt }) => startsAt <= now && (endsAt === null || now < endsAt);
-    return feeds
-      .flatMap((feed) => mergeDuplicates(feed.getAlerts().filter(isActive)))
-      .sort((a, b) => b.startsAt - a.startsAt)
-      .map(toAlertRecord);
+    const alertLists = feeds.map((feed) => feed.getAlerts());
+    const inputs = [
+      Math.floor(now / SECOND_MS),
+      ...alertLists,
+      ...feeds.map((feed) => feed.getState()),
+    ];
+    if (inputs.some((input, index) => input !== cache.inputs[index])) {
+      const report = {
+        alerts: listActiveAlerts(alertLists, now),
+        feedStatuses: mapAgencies(getFeedStatus),
+      };
+      cache = { inputs, report };
+    }
+    return cache.report;
   }
 
   return {
     start: () => Promise.all(feeds.map((feed) => feed.start())),
     stop: () => Promise.all(feeds.map((feed) => feed.stop())),
     poll: () => Promise.all(feeds.map((feed) => feed.poll())),
-    getAlerts,
-    /** For each agency: "live", "stale" (failing), "unavailable" (never read) or "unconfigured". */
-    getFeedStatuses: () => mapAgencies(getFeedStatus),
+    getReport,
     getHealth: () => mapAgencies(getFeedHealth),
   };
 }

@@ -37,7 +37,7 @@ function getDisruptionTitle(alert, catalog, preferredRouteIds) {
   const preferredIds = alert.routeIds.filter((routeId) => preferredRouteIds.includes(routeId));
   const routeIds = preferredIds.length > 0 ? preferredIds : alert.routeIds;
   if (routeIds.length === 0) return `Service ${noun}`;
-  if (routeIds.length > MAX_NAMED_ROUTE_COUNT) return `${routeIds.length}-route ${noun}`;
+  if (routeIds.length > MAX_NAMED_ROUTE_COUNT) return `Multi-route ${noun}`;
   return `${routeIds.map((routeId) => getRouteName(catalog.getRoute(routeId))).join(', ')} ${noun}`;
 }
 

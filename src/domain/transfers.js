@@ -1,7 +1,9 @@
 import { getDistanceMeters } from '../utils/geometry.js';
 
 const CLOSE_STOP_RADIUS_METERS = 400;
-const TRANSFER_RADIUS_METERS = 200;
+/** Reaches from Lake to Washington/Wabash, the transfer that CTA recommends between the Red Line and the Loop. */
+const STATION_TRANSFER_RADIUS_METERS = 250;
+const BUS_TRANSFER_RADIUS_METERS = 150;
 const MODE_ORDER = ['rail', 'commuter', 'bus'];
 
 /** The L stations that serve each Metra station. Several are over 400 m away, under another name. */
@@ -50,9 +52,11 @@ export const findCloseStops = (catalog, stop) =>
 
 /** Returns the routes, other than the stop's own, that a rider can change to: L, Metra, then buses. */
 export function findTransfers(catalog, stop) {
-  const routeIds = findConnectedStops(catalog, stop, TRANSFER_RADIUS_METERS).flatMap(
-    (match) => match.stop.routeIds,
-  );
+  const routeIds = findConnectedStops(catalog, stop, STATION_TRANSFER_RADIUS_METERS)
+    .filter(
+      (match) => match.stop.mode !== 'bus' || match.distanceMeters <= BUS_TRANSFER_RADIUS_METERS,
+    )
+    .flatMap((match) => match.stop.routeIds);
   return [...new Set(routeIds)]
     .filter((routeId) => !stop.routeIds.includes(routeId))
     .map(catalog.getRoute)

@@ -34,13 +34,9 @@ const FavoritesScreen = ({ navigation, route }) => {
     [navigation],
   );
 
-  const alertsButton = (
-    <IconButton icon={Megaphone} label="All alerts" onPress={() => navigation.navigate('Alerts')} />
-  );
-
   if (allFavorites.length === 0) {
     return (
-      <Screen isTab title="Favorites" actions={alertsButton}>
+      <Screen isTab title="Favorites">
         <EmptyState
           icon={Star}
           title="No favorites yet"
@@ -51,27 +47,25 @@ const FavoritesScreen = ({ navigation, route }) => {
               icon: Search,
               onPress: () => navigation.navigate('Search', { purpose: 'stop' }),
             },
+            { label: 'All alerts', icon: Megaphone, onPress: () => navigation.navigate('Alerts') },
           ]}
         />
       </Screen>
     );
   }
 
-  const actions = (
-    <>
-      {!isEditing && alertsButton}
-      <IconButton
-        icon={isEditing ? Check : Pencil}
-        color={isEditing ? 'primary' : 'text'}
-        label={isEditing ? 'Done editing' : 'Edit favorites'}
-        onPress={() => navigation.setParams({ isEditing: !isEditing })}
-      />
-    </>
+  const editButton = (
+    <IconButton
+      icon={isEditing ? Check : Pencil}
+      color={isEditing ? 'primary' : 'text'}
+      label={isEditing ? 'Done editing' : 'Edit favorites'}
+      onPress={() => navigation.setParams({ isEditing: !isEditing })}
+    />
   );
 
   return (
     <Screen isTab hasOwnList>
-      <ScreenHeader isTab title="Favorites" actions={actions}>
+      <ScreenHeader isTab title="Favorites" actions={editButton}>
         <BoardStatus connection={connection} />
       </ScreenHeader>
       {isEditing ? (

@@ -2,7 +2,11 @@ import path from 'node:path';
 import { importTimetable } from '../../../server/timetable/importTimetable.js';
 import { findStepFreeAlternatives } from '../../../src/domain/stepFree.js';
 import { createStopCatalog } from '../../../src/domain/stopCatalog.js';
-import { findCloseStops, L_STATION_IDS_BY_METRA_ID } from '../../../src/domain/transfers.js';
+import {
+  findCloseStops,
+  findTransfers,
+  L_STATION_IDS_BY_METRA_ID,
+} from '../../../src/domain/transfers.js';
 import { buildStopList } from '../buildStopList.js';
 
 const MAX_PAIR_DISTANCE_METERS = 500;
@@ -43,4 +47,18 @@ test('the alternatives to Western on the Brown Line are its neighbors', () => {
   });
 
   expect(alternatives.map(({ name }) => name)).toEqual(['Rockwell', 'Damen']);
+});
+
+test('Lake on the Red Line has transfers to the Blue Line, the Loop and Metra Electric', () => {
+  const routes = findTransfers(catalog, catalog.getStop('cta:41660'));
+
+  expect(routes.map(({ shortName }) => shortName)).toEqual([
+    'Blue',
+    'Brn',
+    'Grn',
+    'Org',
+    'Pink',
+    'Pur',
+    'ME',
+  ]);
 });

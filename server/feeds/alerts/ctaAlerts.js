@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import { TIME_ZONE } from '../../timetable/serviceDates.js';
 import { announcesRepair, toPlainText, toSingleLine, toWebUrl } from './noticeText.js';

@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/controls.js';
 import {
   createFavoriteAction,
   getFavoriteNames,
   getListedStopNames,
 } from '../support/favorites.js';
 import { createAlert, createDeparture } from '../support/records.js';
-import { flushEffects, openLink, renderApp } from '../support/renderApp.js';
+import { openLink, renderApp } from '../support/renderApp.js';
 import { createDeparturesHandler } from '../support/testApi.js';
 import { STOPS } from '../support/testNetwork.js';
 import { pressButton } from '../support/tripApp.js';
@@ -14,11 +15,6 @@ const departures = Object.values(STOPS).map((stop) =>
   createDeparture({ stopId: stop.id, routeId: stop.routeIds[0], inMinutes: 20 }),
 );
 const handlers = { 'GET /v1/departures': createDeparturesHandler(departures) };
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushEffects();
-}
 
 test('acceptance check 4: a free rider’s 4th favorite is refused with a link to Premium', async () => {
   const app = await renderApp({

@@ -4,6 +4,7 @@ import { formatSummary, summarizeAlert } from '../../domain/alertSummary.js';
 import { getExcerpt } from '../../domain/alertText.js';
 import { getSpokenRouteName } from '../../domain/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import { ALERT_EFFECTS } from './alertEffects.js';
@@ -15,6 +16,7 @@ const EXCERPT_LINE_COUNT = 2;
 const AlertRow = ({ alert }) => {
   const navigation = useNavigation();
   const catalog = useStopCatalog();
+  const { isLargeText } = useTheme();
   const { icon, tone } = ALERT_EFFECTS[alert.effect];
   const title = formatSummary(summarizeAlert(alert, catalog));
   const excerpt = getExcerpt(alert.body);
@@ -29,6 +31,8 @@ const AlertRow = ({ alert }) => {
       icon={icon}
       tone={tone}
       title={title}
+      // At large sizes, a name such as "Chicago/Halsted" needs the chevron's width.
+      trailing={isLargeText ? false : undefined}
       label={[title, ...routeNames].join(', ')}
       onPress={() => navigation.push('AlertDetail', { alertId: alert.id })}
     >

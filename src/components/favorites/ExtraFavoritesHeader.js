@@ -14,7 +14,7 @@ const ExtraFavoritesHeader = () => {
       <Notice
         icon={Lock}
         title="Premium has ended."
-        message={`Favorites after your first ${FREE_FAVORITE_LIMIT} still show times and can be removed, but not moved.`}
+        message={`Only your first ${FREE_FAVORITE_LIMIT} favorites can be reordered.`}
         onPress={() => navigation.navigate('Premium', { feature: 'favorites' })}
       />
     </>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { RefreshControl, ScrollView } from 'react-native';
 import { formatFavoriteUsage } from '../../domain/favorites.js';
@@ -48,6 +49,13 @@ const FavoritesList = ({ favorites, extras, boards, connection }) => {
         />
       )}
       <Footnote isCentered>{formatFavoriteUsage(favorites.length + extras.length, limit)}</Footnote>
+      <Button
+        isCompact
+        variant="plain"
+        icon={Megaphone}
+        label="All alerts"
+        onPress={() => navigation.navigate('Alerts')}
+      />
     </ScrollView>
   );
 };

@@ -58,8 +58,8 @@ describe('an alert on many routes', () => {
     expect(getText({ routeIds }, ['cta:22', 'cta:77', 'cta:Red'])).toBe('22, 77 detour');
   });
 
-  test('gives a count when none is preferred', () => {
-    expect(getText({ routeIds })).toBe('4-route detour');
+  test('names no route when none is preferred', () => {
+    expect(getText({ routeIds })).toBe('Multi-route detour');
   });
 });
 
