@@ -9,12 +9,18 @@ const DIRECTION_PATTERN = /(?:North|South|East|West)(?:east|west)?bound/;
 
 const MODE_ORDER = ['rail', 'commuter', 'bus'];
 
-/** Orders routes by mode, then as a route map lists them: 8, 8A, 9, X9, 12, J14. */
+/** The order of CTA's signs and maps. */
+const L_LINE_ORDER = ['Red', 'Blue', 'Brn', 'G', 'Org', 'P', 'Pink', 'Y'];
+
+function getRouteRank({ mode, gtfsId, shortName }) {
+  return mode === 'rail' ? L_LINE_ORDER.indexOf(gtfsId) : Number(shortName.match(/\d+/)?.[0] ?? 0);
+}
+
+/** Orders routes by mode, then as a route map lists them: Red, Blue; 8, 8A, 9, X9, 12, J14. */
 function compareRoutes(first, second) {
-  const getNumber = (route) => Number(route.shortName.match(/\d+/)?.[0] ?? 0);
   return (
     MODE_ORDER.indexOf(first.mode) - MODE_ORDER.indexOf(second.mode) ||
-    getNumber(first) - getNumber(second) ||
+    getRouteRank(first) - getRouteRank(second) ||
     first.shortName.localeCompare(second.shortName, 'en')
   );
 }

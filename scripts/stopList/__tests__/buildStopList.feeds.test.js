@@ -24,10 +24,10 @@ test('108 of the 143 L stations are step-free', () => {
   expect(stations.filter(({ stepFree }) => stepFree)).toHaveLength(108);
 });
 
-test('a station has the lines of all its platforms', () => {
+test('a station has the lines of all its platforms, in the order of CTA signs', () => {
   expect(catalog.getStop('cta:40380')).toMatchObject({
     name: 'Clark/Lake',
-    routeIds: ['cta:Blue', 'cta:Brn', 'cta:G', 'cta:Org', 'cta:Pink', 'cta:P'],
+    routeIds: ['cta:Blue', 'cta:Brn', 'cta:G', 'cta:Org', 'cta:P', 'cta:Pink'],
   });
 });
 
