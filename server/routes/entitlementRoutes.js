@@ -12,9 +12,6 @@ const purchaseSchema = z.object({
 export function createEntitlementRoutes({ entitlementService }) {
   const router = express.Router();
 
-  const sendEntitlement = (response, entitlement) =>
-    response.set('Cache-Control', 'no-store').json({ entitlement });
-
   router.post(
     '/v1/entitlements',
     // An App Store transaction is about 6 kB with its certificate chain.
@@ -22,13 +19,13 @@ export function createEntitlementRoutes({ entitlementService }) {
     validateRequest({ body: purchaseSchema }),
     async (request, response) => {
       const purchase = { ...response.locals.body, clientAddress: request.ip };
-      sendEntitlement(response, await entitlementService.confirmPurchase(purchase));
+      response.json({ entitlement: await entitlementService.confirmPurchase(purchase) });
     },
   );
 
   router.get('/v1/entitlements/current', async (request, response) => {
     const credentials = getRecoveryCredentials(request);
-    sendEntitlement(response, await entitlementService.getEntitlement(credentials));
+    response.json({ entitlement: await entitlementService.getEntitlement(credentials) });
   });
 
   return router;

@@ -25,7 +25,6 @@ export function createShareRoutes({ shareService, requirePremium }) {
   );
 
   router.get('/v1/shares/:code', async (request, response) => {
-    response.set('Cache-Control', 'no-store');
     response.json(await shareService.getShare(getShareRequest(request)));
   });
 

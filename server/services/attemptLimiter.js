@@ -3,7 +3,8 @@ import { ipKeyGenerator } from 'express-rate-limit';
 import { HttpError } from '../errors.js';
 import { MINUTE_MS } from '../timetable/serviceDates.js';
 
-export const MAX_FAILURE_COUNT = 20;
+/** Every viewer of a share ends on share_not_found, and a carrier puts many behind one address. */
+export const MAX_FAILURES_BY_SCOPE = { recoveryCode: 20, purchase: 20, shareCode: 100 };
 export const FAILURE_WINDOW_MS = 15 * MINUTE_MS;
 
 /** A wrong recovery code, a wrong share code and a rejected purchase. */
@@ -23,20 +24,25 @@ export function createAttemptLimiter({ repository, secret, clock }) {
     const clientHash = createHmac('sha256', hmacKey)
       .update(`attempts:${scope}:${windowEnd}:${ipKeyGenerator(clientAddress)}`)
       .digest();
+    const maxFailureCount = MAX_FAILURES_BY_SCOPE[scope];
 
-    if ((await repository.getFailureCount(clientHash)) >= MAX_FAILURE_COUNT) {
+    function assertBelowLimit(earlierFailureCount) {
+      if (earlierFailureCount < maxFailureCount) return;
       const retryMinutes = Math.ceil((windowEnd - clock.now()) / MINUTE_MS);
-      const message = `${MAX_FAILURE_COUNT} attempts failed; retry in ${retryMinutes} min`;
+      const message = `${maxFailureCount} attempts failed; retry in ${retryMinutes} min`;
       throw new HttpError(429, 'too_many_attempts', message);
     }
-    try {
-      return await attempt();
-    } catch (error) {
+
+    assertBelowLimit(await repository.getFailureCount(clientHash));
+    // Concurrent attempts all pass the check above, so each is checked again before it is answered.
+    const result = await attempt().catch(async (error) => {
       if (FAILURE_CODES.includes(error.code)) {
-        await repository.addFailure(clientHash, new Date(windowEnd));
+        assertBelowLimit((await repository.addFailure(clientHash, new Date(windowEnd))) - 1);
       }
       throw error;
-    }
+    });
+    assertBelowLimit(await repository.getFailureCount(clientHash));
+    return result;
   }
 
   return {

@@ -15,7 +15,8 @@ export function normalizeCode(input) {
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')
     .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+    .replace(/[IL]/g, '1')
+    .replace(/U/g, 'V');
 }
 
 /** Returns the same code for the same subscription, so a retry or a reinstall loses nothing. */

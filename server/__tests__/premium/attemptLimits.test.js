@@ -1,4 +1,4 @@
-import { FAILURE_WINDOW_MS, MAX_FAILURE_COUNT } from '../../services/attemptLimiter.js';
+import { FAILURE_WINDOW_MS, MAX_FAILURES_BY_SCOPE } from '../../services/attemptLimiter.js';
 import { getFailure } from './support/replica.js';
 import { setUpCluster } from './support/setUpCluster.js';
 
@@ -6,8 +6,8 @@ const TOO_MANY_ATTEMPTS = { status: 429, code: 'too_many_attempts' };
 
 const context = setUpCluster();
 
-async function exhaustLimit(sendAttempt) {
-  for (let index = 0; index < MAX_FAILURE_COUNT; index++) await sendAttempt(index);
+async function exhaustLimit(sendAttempt, scope = 'recoveryCode') {
+  for (let index = 0; index < MAX_FAILURES_BY_SCOPE[scope]; index++) await sendAttempt(index);
 }
 
 const sendWrongRecoveryCode = () => context.replica.getEntitlement('WRONG');
@@ -19,6 +19,24 @@ test('wrong recovery codes are counted across replicas', async () => {
   expect(getFailure(await sendWrongRecoveryCode())).toEqual(TOO_MANY_ATTEMPTS);
 });
 
+test('concurrent wrong codes get no more answers than the limit', async () => {
+  const responses = await Promise.all(Array.from({ length: 50 }, sendWrongRecoveryCode));
+
+  const answeredResponses = responses.filter(({ status }) => status === 401);
+  expect(answeredResponses).toHaveLength(MAX_FAILURES_BY_SCOPE.recoveryCode);
+});
+
+test('a correct code is refused when the limit is reached during its lookup', async () => {
+  const code = await context.replica.subscribe();
+  context.clock.advance(FAILURE_WINDOW_MS);
+  context.store.fetchSubscription = async (reference) => {
+    await exhaustLimit(sendWrongRecoveryCode);
+    return context.store.subscriptions.get(reference);
+  };
+
+  expect(getFailure(await context.replica.getEntitlement(code))).toEqual(TOO_MANY_ATTEMPTS);
+});
+
 test('a premium route counts wrong recovery codes too', async () => {
   await exhaustLimit(() => context.replica.postShare('WRONG'));
 
@@ -26,17 +44,17 @@ test('a premium route counts wrong recovery codes too', async () => {
 });
 
 test('wrong share codes are limited', async () => {
-  await exhaustLimit(() => context.replica.getShare('WRONG'));
+  await exhaustLimit(() => context.replica.getShare('WRONG'), 'shareCode');
 
   expect(getFailure(await context.replica.getShare('WRONG'))).toEqual(TOO_MANY_ATTEMPTS);
 });
 
 test('rejected purchases stop reaching the store', async () => {
-  await exhaustLimit(() => context.replica.postPurchase('unknown-token'));
+  await exhaustLimit(() => context.replica.postPurchase('unknown-token'), 'purchase');
 
   await context.replica.postPurchase('unknown-token');
 
-  expect(context.store.requestCount).toBe(MAX_FAILURE_COUNT);
+  expect(context.store.requestCount).toBe(MAX_FAILURES_BY_SCOPE.purchase);
 });
 
 test('correct codes are not counted', async () => {

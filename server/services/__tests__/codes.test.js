@@ -11,6 +11,10 @@ test.each([
   expect(normalizeCode(input)).toBe('AB01CD23');
 });
 
+test('a V that was read as U is normalized', () => {
+  expect(normalizeCode('h3tu')).toBe('H3TV');
+});
+
 test('a recovery code depends on the secret', () => {
   expect(deriveRecoveryCode('one', SUBSCRIPTION)).not.toBe(deriveRecoveryCode('two', SUBSCRIPTION));
 });
