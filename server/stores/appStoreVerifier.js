@@ -2,7 +2,7 @@ import { SignJWT, decodeJwt } from 'jose';
 import { z } from 'zod';
 import { isSignedByAppStore } from './appStoreSignature.js';
 import { parseStoreResponse, requestStore } from './requestStore.js';
-import { PurchaseRejectedError } from './storeErrors.js';
+import { PurchaseRejectedError, StoreUnavailableError } from './storeErrors.js';
 
 const TOKEN_LIFETIME_SECONDS = 300;
 const STATUS_ACTIVE = 1;
@@ -28,6 +28,7 @@ const defineJwsSchema = (payloadShape) =>
 const purchaseSchema = defineJwsSchema({
   originalTransactionId: z.string().regex(/^\d+$/),
   bundleId: z.string(),
+  expiresDate: z.number(),
   // App Review and TestFlight buy in the sandbox, against the production server.
   environment: z.enum(['Production', 'Sandbox']),
 });
@@ -120,7 +121,12 @@ export function createAppStoreVerifier({
     if (!(await isSignedByAppStore(purchaseToken, lastTransaction.signedTransactionInfo.jws))) {
       throw new PurchaseRejectedError('purchaseToken is not signed by the App Store');
     }
-    return toSubscription(reference, lastTransaction);
+    const subscription = toSubscription(reference, lastTransaction);
+    // Otherwise a rider who has just paid again would be told that the subscription has ended.
+    if (!subscription.isActive && purchase.expiresDate > subscription.expiresAt) {
+      throw new StoreUnavailableError('its status predates the purchase');
+    }
+    return subscription;
   }
 
   return { verifyPurchase, fetchSubscription };

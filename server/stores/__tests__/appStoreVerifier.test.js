@@ -185,6 +185,12 @@ describe('the store counts as unavailable after', () => {
     await expect(verifyPurchase()).rejects.toThrow(StoreUnavailableError);
   });
 
+  test('an expired status that predates the purchase', async () => {
+    await setStatusResponse({ status: 2, transaction: { expiresDate: Date.parse('2026-11-01') } });
+
+    await expect(verifyPurchase()).rejects.toThrow(StoreUnavailableError);
+  });
+
   test('a timeout', async () => {
     sendResponse = () => {};
 
