@@ -269,6 +269,16 @@ describe('detours and skipped stops', () => {
       { stopId: 'cta:9', scheduledAt: toIso('12:19'), predictedAt: toIso('12:19') },
     ]);
   });
+
+  test('a detour stop that is next has the sequence of the scheduled stop before it', async () => {
+    const update = createTripUpdate(DETOURED_BUS, [
+      ['9', '12:19'],
+      ['4', '12:35'],
+    ]);
+    const api = await startWithUpdates('12:15', [update]);
+
+    expect(await api.getDepartures('cta:9')).toMatchObject([{ sequence: 3 }]);
+  });
 });
 
 describe('added trips', () => {

@@ -10,7 +10,7 @@ const SERVED_STOP_AGE_MS = MINUTE_MS;
 function matchStopUpdates(timetable, instance, stopUpdates) {
   const updatesByPosition = new Array(instance.pattern.stopIds.length).fill(null);
   const detourStops = [];
-  let lastPosition = 0;
+  let lastPosition = null;
   for (const update of stopUpdates) {
     const position = matchStop(timetable, instance, update);
     if (position !== -1) {
@@ -21,6 +21,9 @@ function matchStopUpdates(timetable, instance, stopUpdates) {
       if (stop) detourStops.push({ stopId: stop.id, time: update.time, position: lastPosition });
     }
   }
+  // A detour stop takes the position of the scheduled stop before it.
+  const leadingPosition = Math.max(updatesByPosition.findIndex(Boolean) - 1, 0);
+  for (const detourStop of detourStops) detourStop.position ??= leadingPosition;
   return { updatesByPosition, detourStops };
 }
 

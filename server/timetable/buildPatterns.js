@@ -51,8 +51,15 @@ function getPatternKey(trip, rows, table) {
 }
 
 /** Returns the stop that riders see: an L platform's station, or the stop itself. */
-export function getPublicStop(stop, mode, stopsById) {
-  return (mode === 'rail' && stopsById.get(stop.parentStationId)) || stop;
+function getPublicStop(stop, mode, stopsById) {
+  const isPlatform = mode === 'rail' && stop.parentStationId !== null;
+  const publicStop = isPlatform ? stopsById.get(stop.parentStationId) : stop;
+  if (!publicStop)
+    throw new Error(`stops.txt: stop "${stop.gtfsId}" has an unknown parent_station`);
+  if (publicStop.lat === null || publicStop.lon === null) {
+    throw new Error(`stops.txt: stop "${publicStop.gtfsId}" has no stop_lat or stop_lon`);
+  }
+  return publicStop;
 }
 
 function createPattern(members, { table, stops, routes, stopsById }) {

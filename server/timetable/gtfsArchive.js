@@ -33,7 +33,8 @@ function createArchive(zipFile, entries) {
     try {
       await readCsv(await zipFile.openReadStreamPromise(entries.get(fileName)), (columns) => {
         const missingColumn = requiredColumns.find((name) => !(name in columns));
-        if (missingColumn) throw new Error(`the header has no ${missingColumn} column`);
+        if (missingColumn)
+          throw new Error(`the first line is not a comma-separated header with ${missingColumn}`);
         return createRowHandler(columns);
       });
     } catch (error) {

@@ -11,6 +11,9 @@ export const NO_DROP_OFF = 2;
  */
 const INITIAL_CAPACITY = 9_000_000;
 
+/** A stray row is no reason to refuse a feed, but many mean that its files do not belong together. */
+const MAX_SKIPPED_FRACTION = 0.01;
+
 /** Remembers the last result, since consecutive rows nearly always share their trip and headsign. */
 function memoizeLast(getValue) {
   let lastText;
@@ -81,6 +84,7 @@ export async function parseStopTimes(archive, { trips, stops }) {
   let table = createTable(INITIAL_CAPACITY);
   let rowCount = 0;
   let skippedRowCount = 0;
+  let firstSkippedRow = null;
 
   const requiredColumns = ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'];
   await archive.readRows('stop_times.txt', requiredColumns, (columns) => {
@@ -90,6 +94,7 @@ export async function parseStopTimes(archive, { trips, stops }) {
       const stopIndex = getStopIndex(row[columns.stop_id]);
       if (tripIndex === undefined || stopIndex === undefined) {
         skippedRowCount += 1;
+        firstSkippedRow ??= row;
         return;
       }
 
@@ -106,5 +111,10 @@ export async function parseStopTimes(archive, { trips, stops }) {
     };
   });
 
+  if (skippedRowCount > rowCount * MAX_SKIPPED_FRACTION) {
+    throw new Error(
+      `stop_times.txt: ${skippedRowCount} rows name an unknown trip_id or stop_id, such as "${firstSkippedRow}"`,
+    );
+  }
   return { ...table, headsigns: [...headsignIndexes.keys()], rowCount, skippedRowCount };
 }

@@ -107,12 +107,14 @@ describe('stop times', () => {
     expect(stopTimes[2].headsign).toBe('Loop');
   });
 
-  test('a row with an unknown stop is skipped and counted', async () => {
+  test('a stray row with an unknown stop is skipped and counted', async () => {
+    const stopIds = [...Array(50).fill(['1', '2']).flat(), '404'];
+
     const timetable = await importTables(
-      createCtaTables([createBusTrip('bus', '12:00', { stopIds: ['1', '404', '5'] })]),
+      createCtaTables([createBusTrip('bus', '00:00', { stopIds })]),
     );
 
-    expect(timetable).toMatchObject({ stopTimeCount: 2, skippedRowCount: 1 });
+    expect(timetable).toMatchObject({ stopTimeCount: 100, skippedRowCount: 1 });
   });
 });
 
@@ -129,10 +131,19 @@ describe('refusals', () => {
 
   test.each([
     ['The GTFS zip has no stop_times.txt', withoutStopTimes],
-    ['The GTFS feed has no trips', { ...tables, trips: 'route_id,service_id,trip_id\n' }],
+    ['The GTFS feed has no trips', createCtaTables([])],
+    ['stop_times.txt: 5 rows name an unknown trip_id', { ...tables, trips: tables.trips.slice(1) }],
+    [
+      'stops.txt: stop "1" has no stop_lat',
+      { ...tables, stops: tables.stops.with(0, { ...tables.stops[0], stop_lat: '' }) },
+    ],
+    [
+      'stops.txt: stop "30001" has an unknown parent_station',
+      { ...tables, stops: tables.stops.filter((stop) => stop.stop_id !== '40001') },
+    ],
     ['No trip has a service_id with a service date', { ...tables, calendar: '' }],
     [
-      'stops.txt: the header has no stop_id column',
+      'stops.txt: the first line is not a comma-separated header with stop_id',
       { ...tables, stops: formatCsv(tables.stops, { separator: ';' }) },
     ],
     [
