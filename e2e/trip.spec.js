@@ -26,10 +26,10 @@ const sortAscending = (numbers) => numbers.toSorted((first, second) => first - s
 
 test('a bus is followed to the arrival', async ({ app, page, scenario }) => {
   const trip = await startRide(app, RIDES.bus);
-  await expect(page.getByText(/^Board in \d+ min/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Board in \d+ min/ })).toBeVisible();
 
   await advancePastStop(app, scenario, trip.boardSequence);
-  await expect(page.getByText('4 stops to Clark & Fullerton').last()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^4 stops to Clark & Fullerton/ })).toBeVisible();
 
   await rideToEnd(app, scenario, 2 * MINUTE_MS);
   expect((await getTrip(app)).state).toBe('arrived');

@@ -187,6 +187,16 @@ describe('Follow Trip', () => {
     });
   });
 
+  test('the alighting stop can be changed with no network', async () => {
+    const app = await renderFollowTrip();
+    act(() => app.services.network.state.set({ isOnline: false }));
+
+    await pressButton('Change my stop');
+    await pressButton(/^Lake/);
+
+    expect(getStopRows().at(-1)).toBe('Lake, 8:34 AM');
+  });
+
   test('a cancelled trip offers the next departure', async () => {
     await renderFollowTrip({ handlers: createTwoTripHandlers({ cancelled: true }) });
     await advanceTime(20 * SECOND_MS);

@@ -38,15 +38,8 @@ export function findUsualStopTime({ routeId, stopTimes }, boardStopTime, recentR
 }
 
 /** Returns the nearest stops before and after the alighting stop at which the rider can still get off. */
-export function findAdjacentStopTimes({
-  stopTimes,
-  boardSequence,
-  alightSequence,
-  passedSequence,
-}) {
-  const candidates = getOnwardStopTimes(stopTimes, Math.max(boardSequence, passedSequence)).filter(
-    canAlightAt,
-  );
+export function findAdjacentStopTimes({ stopTimes, boardSequence, alightSequence }) {
+  const candidates = getOnwardStopTimes(stopTimes, boardSequence).filter(canAlightAt);
   return [
     candidates.findLast(({ sequence }) => sequence < alightSequence),
     candidates.find(({ sequence }) => sequence > alightSequence),

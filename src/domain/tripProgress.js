@@ -39,7 +39,6 @@ export function getTripProgress(trip, now) {
       ...stopTime,
       time: isLost ? stopTime.scheduledAt : expectedAt,
       expectedAt,
-      passed: stopTime.sequence <= trip.passedSequence,
       isBehind: stopTime.sequence <= behindSequence,
     };
   });

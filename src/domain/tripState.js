@@ -8,6 +8,12 @@ const NO_SEQUENCE = -1;
 
 const toInstant = (epochMs) => new Date(epochMs).toISOString();
 
+/** Returns the latest of ISO 8601 times, ignoring absent ones, or null when all are absent. */
+function findLatestInstant(instants) {
+  const times = instants.filter(Boolean).map((instant) => Date.parse(instant));
+  return times.length > 0 ? toInstant(Math.max(...times)) : null;
+}
+
 /** Returns the last known time at a stop, in epoch ms. */
 export const getExpectedTime = (stopTime) =>
   Date.parse(stopTime.predictedAt ?? stopTime.scheduledAt);
@@ -36,7 +42,7 @@ function renumberSequences(trip, stopTimes) {
     ({ stopId, sequence }, index) =>
       stopTimes[index]?.stopId === stopId && stopTimes[index].sequence === sequence,
   );
-  if (isUnchanged) return {};
+  if (isUnchanged) return { passedSequence: trip.passedSequence };
 
   const boardSequence = findSequence(getStopTime(trip, trip.boardSequence));
   const alightSequence = findSequence(getStopTime(trip, trip.alightSequence));
@@ -69,12 +75,12 @@ function getState(trip, now) {
     return alightStopTime.skipped ? 'ended' : 'arrived';
   }
 
-  const silentSince = Math.max(
-    ...[trip.liveAt ?? trip.startedAt, trip.startedAt, trip.stopTimes[0].scheduledAt].map((time) =>
-      Date.parse(time),
-    ),
-  );
-  if (now - silentSince < LOST_AFTER_MS) return 'active';
+  const silentSince = findLatestInstant([
+    trip.liveAt,
+    trip.startedAt,
+    trip.stopTimes[0].scheduledAt,
+  ]);
+  if (now - Date.parse(silentSince) < LOST_AFTER_MS) return 'active';
   return now - getExpectedTime(alightStopTime) < END_AFTER_ARRIVAL_MS ? 'lost' : 'ended';
 }
 
@@ -101,26 +107,26 @@ export function applyTripUpdate(trip, update, now) {
   const stopTimes = update.vehicle
     ? update.stopTimes
     : keepPredictions(update.stopTimes, trip.stopTimes);
-  const liveTimes = [trip.liveAt, update.updatedAt, update.vehicle?.updatedAt].filter(Boolean);
-  const lastPassed = stopTimes.findLast((stopTime) => stopTime.passed);
-  const renumberedTrip = { ...trip, ...sequences };
-  return advanceTrip(
-    {
-      ...renumberedTrip,
-      stopTimes,
-      encodedPolyline: update.encodedPolyline,
-      vehicle: update.vehicle ?? trip.vehicle,
-      cancelled: update.cancelled,
-      isUnlisted: false,
-      passedSequence: Math.max(renumberedTrip.passedSequence, lastPassed?.sequence ?? NO_SEQUENCE),
-      liveAt:
-        liveTimes.length > 0
-          ? toInstant(Math.max(...liveTimes.map((time) => Date.parse(time))))
-          : null,
-      fetchedAt: toInstant(now),
-    },
-    now,
+  const passedSequence = Math.max(
+    sequences.passedSequence,
+    stopTimes.findLast(({ passed }) => passed)?.sequence ?? NO_SEQUENCE,
   );
+  const updatedTrip = {
+    ...trip,
+    ...sequences,
+    passedSequence,
+    stopTimes: stopTimes.map((stopTime) => ({
+      ...stopTime,
+      passed: stopTime.sequence <= passedSequence,
+    })),
+    encodedPolyline: update.encodedPolyline,
+    vehicle: update.vehicle ?? trip.vehicle,
+    cancelled: update.cancelled,
+    isUnlisted: false,
+    liveAt: findLatestInstant([trip.liveAt, update.updatedAt, update.vehicle?.updatedAt]),
+    fetchedAt: toInstant(now),
+  };
+  return advanceTrip(updatedTrip, now);
 }
 
 /** Returns a FollowedTrip between two sequences of update.stopTimes. It holds all that it needs offline. */

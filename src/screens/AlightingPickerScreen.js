@@ -1,10 +1,14 @@
 import SheetScreen from '../components/common/SheetScreen.js';
 import AlightingPicker from '../components/trip/AlightingPicker.js';
+import { useTheme } from '../hooks/useTheme.js';
 
-const SNAP_POINTS = ['88%'];
+const REGULAR_SHEET = { title: 'Where are you getting off?', snapPoints: ['88%'] };
+
+// The title does not scroll, so it must leave room for the stops.
+const LARGE_TEXT_SHEET = { title: 'Pick your stop', snapPoints: ['100%'] };
 
 const AlightingPickerScreen = ({ route: { params } }) => (
-  <SheetScreen title="Where are you getting off?" snapPoints={SNAP_POINTS}>
+  <SheetScreen {...(useTheme().isLargeText ? LARGE_TEXT_SHEET : REGULAR_SHEET)}>
     <AlightingPicker key={params.departure.tripId} departure={params.departure} />
   </SheetScreen>
 );

@@ -14,7 +14,7 @@ import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { selectIsOnline } from '../../store/appSlice.js';
 import { fetchTripUpdate } from '../../store/trip/tripApi.js';
 import { selectFollowedTrip } from '../../store/trip/tripSlice.js';
-import { followRide } from '../../store/trip/tripThunks.js';
+import { changeAlightStop, followRide } from '../../store/trip/tripThunks.js';
 import EmptyState from '../common/EmptyState.js';
 import Notice from '../common/Notice.js';
 import AlightingList from './AlightingList.js';
@@ -31,12 +31,14 @@ const AlightingPicker = ({ departure }) => {
   const followedTrip = useSelector(selectFollowedTrip);
   const route = useStopCatalog().getRoute(departure.routeId);
   const thunk = useMemo(() => fetchTripUpdate(departure.tripId), [departure.tripId]);
-  const {
-    data: update,
-    error,
-    isRefreshing,
-    refresh,
-  } = usePolledThunk(thunk, { intervalMs: TRIP_REFRESH_MS });
+  // The followed trip has its own stops, so its alighting stop can be changed in a tunnel.
+  const isFollowed =
+    followedTrip?.tripId === departure.tripId && followedTrip.boardSequence === departure.sequence;
+  const { data, error, isRefreshing, refresh } = usePolledThunk(thunk, {
+    intervalMs: TRIP_REFRESH_MS,
+    isEnabled: !isFollowed,
+  });
+  const update = isFollowed ? followedTrip : data;
 
   const boardStopTime = update && findBoardStopTime(update.stopTimes, departure);
   const cancelled = update ? update.cancelled : departure.cancelled;
@@ -50,7 +52,11 @@ const AlightingPicker = ({ departure }) => {
   );
 
   function chooseStop(alightStopTime) {
-    dispatch(followRide({ departure, update, boardStopTime, alightStopTime }));
+    dispatch(
+      isFollowed
+        ? changeAlightStop(alightStopTime)
+        : followRide({ departure, update, boardStopTime, alightStopTime }),
+    );
     navigation.popTo('FollowTrip');
   }
 
@@ -87,7 +93,7 @@ const AlightingPicker = ({ departure }) => {
   const header = (
     <>
       {summary}
-      {followedTrip && followedTrip.tripId !== departure.tripId && (
+      {followedTrip && !isFollowed && (
         <Notice
           icon={ArrowLeftRight}
           message={`Choosing a stop replaces your trip to ${getStopTime(followedTrip, followedTrip.alightSequence).stopName}.`}

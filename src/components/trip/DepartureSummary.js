@@ -69,12 +69,12 @@ const useStyles = createUseStyles(({ colors, isLargeText }) => ({
   },
   route: {
     flex: isLargeText ? undefined : 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm + SPACING.xxs,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
+    columnGap: SPACING.sm + SPACING.xxs,
     minHeight: 46,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 }));
 
 export default DepartureSummary;

@@ -41,16 +41,11 @@ const TripView = ({ trip, progress, summary, stops, renderStop, footer, children
   const sheetRef = useRef(null);
   const [sheetIndex, setSheetIndex] = useState(RESTING_INDEX);
   const isExpanded = sheetIndex === EXPANDED_INDEX;
-  const { encodedPolyline, stopTimes, passedSequence } = trip;
+  const { encodedPolyline } = trip;
 
   const coordinates = useMemo(
     () => polyline.decode(encodedPolyline ?? '').map(([lat, lon]) => ({ lat, lon })),
     [encodedPolyline],
-  );
-  const mapStops = useMemo(
-    () =>
-      stopTimes.map((stopTime) => ({ ...stopTime, passed: stopTime.sequence <= passedSequence })),
-    [passedSequence, stopTimes],
   );
 
   return (
@@ -58,7 +53,7 @@ const TripView = ({ trip, progress, summary, stops, renderStop, footer, children
       <TripMap
         route={trip.route}
         coordinates={coordinates}
-        stops={mapStops}
+        stops={trip.stopTimes}
         vehicle={trip.vehicle}
         boardSequence={trip.boardSequence}
         alightSequence={trip.alightSequence}

@@ -52,6 +52,7 @@ export const tripSlice = createSlice({
         startedAt: new Date(now).toISOString(),
         shareToken: null,
       });
+      state.recentRides = addRecentRide(state.recentRides, state.latest);
     },
     tripEnded(state, { payload: now }) {
       if (!isTripInProgress(state.latest)) return;

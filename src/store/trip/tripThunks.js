@@ -7,7 +7,7 @@ import {
 import { createTrip, getExpectedTime } from '../../domain/tripState.js';
 import { getVehicleNoun } from '../../domain/tripText.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
-import { toastShown } from '../appSlice.js';
+import { toastDismissed, toastShown } from '../appSlice.js';
 import { fetchStopDepartures } from '../boards/departuresApi.js';
 import { getStopCatalog } from '../stopCatalog.js';
 import { fetchTripUpdate } from './tripApi.js';
@@ -46,7 +46,11 @@ export const followRide =
         alertBeforeStops: previousTrip?.alertBeforeStops ?? trip.alertBeforeStops,
       }),
     );
-    if (!previousTrip) return;
+    if (!previousTrip) {
+      // An earlier trip's Undo no longer applies.
+      dispatch(toastDismissed());
+      return;
+    }
 
     const boardTime = formatClockTime(getExpectedTime(boardStopTime));
     const message = `Now following the ${boardTime} ${getVehicleNoun(trip.route)} to ${alightStopTime.stopName}.`;
@@ -63,6 +67,7 @@ export const changeAlightStop =
   (stopTime) =>
   (dispatch, getState, { clock }) => {
     const trip = selectFollowedTrip(getState());
+    if (stopTime.sequence === trip.alightSequence) return;
     dispatch(alightStopChanged({ sequence: stopTime.sequence, now: clock.now() }));
     dispatch(
       toastShown({ message: appendShareNote(`Now getting off at ${stopTime.stopName}.`, trip) }),
