@@ -215,6 +215,21 @@ describe('states', () => {
     ]);
     expect(screen.getByText('Train 315 · Express')).toBeOnTheScreen();
   });
+
+  test('a Metra line whose trains are all too late adds one from the following hour', async () => {
+    const serveTrains = (...minutesList) =>
+      createDeparturesHandler(minutesList.map((inMinutes) => createTrain({ inMinutes })));
+    const handler = (request) =>
+      (request.params.startTime ? serveTrains(70, 100) : serveTrains(3, 8))(request);
+    await renderBoard({ handlers: { [DEPARTURES_ROUTE]: handler } });
+
+    await pressControl('tab', 'Metra');
+
+    expect(getBoardLabels('metra').slice(1)).toEqual([
+      'Metra UP-N to Kenosha, 8:20 AM, 8 minutes, live, too late',
+      'Metra UP-N to Kenosha, 9:22 AM, live, comfortable',
+    ]);
+  });
 });
 
 describe('filters and settings', () => {

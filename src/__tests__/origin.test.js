@@ -55,6 +55,20 @@ describe('onboarding', () => {
     expect(screen.getByText('Updated 8:12 · from Fullerton')).toBeOnTheScreen();
     expect(getBoardLabels()).toEqual(['Fullerton, L station, Step-free, You’re here']);
   });
+
+  test('a replay returns to the tutorials without asking for location', async () => {
+    const { services } = await renderBoard({ location: { permission: 'denied' } });
+    await pressControl('tab', 'Guide');
+    await pressControl('button', /^Tutorials/);
+    await pressControl('button', 'Replay the welcome tour');
+
+    await pressControl('button', 'Continue');
+    await pressControl('button', 'Continue');
+    await pressControl('button', 'Done');
+
+    expect(getHeading('Tutorials')).toBeOnTheScreen();
+    expect(services.location.state.get().permission).toBe('denied');
+  });
 });
 
 describe('location', () => {

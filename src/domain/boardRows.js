@@ -1,5 +1,5 @@
 import { groupBy } from '../utils/collections.js';
-import { isCatchable, isDependable, isMissed } from './catchStatus.js';
+import { describeTime, isCatchable, isDependable, isMissed } from './catchStatus.js';
 
 /** Metra's feed has no direction in a departure; a train to one of these is inbound. */
 const DOWNTOWN_TERMINAL = /^(Union Station|Ogilvie|LaSalle Street|Millennium)/;
@@ -62,4 +62,16 @@ export function buildTrainRows(times, { windowEndsAt }) {
     })
     .sort((a, b) => a.departsAt - b.departsAt)
     .map((time) => createRow(time.key, [time], 1));
+}
+
+/**
+ * True when a Metra station's entry has a line and direction whose trains in the window are all out
+ * of reach. The server adds a later train only for a headsign with fewer than two in the window.
+ */
+export function hasUnreachableLine(entry, timeOptions) {
+  if (!entry) return false;
+  const times = entry.departures.map((departure) => describeTime(departure, timeOptions));
+  return [...groupBy(times, getDirectionKey).values()].some(
+    (lineTimes) => !lineTimes.some(isCatchable),
+  );
 }

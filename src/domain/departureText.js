@@ -73,6 +73,12 @@ function getTrainNotes({ departure }) {
   ];
 }
 
+function getSourceNote(times, leadTime) {
+  if (times.some((time) => time.departure.untracked)) return { text: 'Not tracked, may not come' };
+  const { realtime, cancelled } = (leadTime ?? times[0]).departure;
+  return realtime || cancelled ? null : { text: 'Scheduled' };
+}
+
 /** Returns the [{ text, color? }] under a row's headsign. A note with a color token is emphasized. */
 export function getRowNotes({ times, leadTime }, { stop, walk, isStale, fetchedAt, isTransfer }) {
   const isTrain = stop.mode === 'commuter';
@@ -80,13 +86,11 @@ export function getRowNotes({ times, leadTime }, { stop, walk, isStale, fetchedA
   if (isStale)
     return [...trainNotes, { text: `As of ${formatClockTime(fetchedAt)}` }].filter(Boolean);
 
-  const { departure } = leadTime ?? times[0];
   // A rider at the stop has nowhere to leave for, and a list of trains only needs the urgent one.
   const slackNote = walk?.isAtStop && !isTransfer ? null : getSlackNote(leadTime, isTransfer);
   return [
     ...trainNotes,
     (!isTrain || slackNote?.color) && slackNote,
-    !departure.realtime && !departure.untracked && !departure.cancelled && { text: 'Scheduled' },
-    times.some((time) => time.departure.untracked) && { text: 'Not tracked, may not come' },
+    getSourceNote(times, leadTime),
   ].filter(Boolean);
 }

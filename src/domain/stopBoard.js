@@ -16,6 +16,18 @@ const MAX_TIME_COUNT = 3;
 export const isEntryStale = (entry, now) =>
   entry.fetchedAt !== null && now - entry.fetchedAt > STALE_AFTER_MS;
 
+/** Returns `entry` with the other trips of laterEntry, a later window, among its next departures. */
+export function appendLaterDepartures(entry, laterEntry) {
+  if (!entry || !laterEntry) return entry;
+  const knownTripIds = new Set(
+    [...entry.departures, ...entry.nextDepartures].map(({ tripId }) => tripId),
+  );
+  const laterDepartures = [...laterEntry.departures, ...laterEntry.nextDepartures].filter(
+    ({ tripId }) => !knownTripIds.has(tripId),
+  );
+  return { ...entry, nextDepartures: [...entry.nextDepartures, ...laterDepartures] };
+}
+
 /** The state of a stop whose entry has no upcoming departure in the window. */
 function getEmptyState(entry, now, isUnreachable) {
   if (entry?.status === 'unknownStop' || entry?.status === 'scheduleExpired') return entry.status;
@@ -28,10 +40,11 @@ function getEmptyState(entry, now, isUnreachable) {
   return isUnreachable ? 'unavailable' : 'loading';
 }
 
-function getUpcomingTimes(entry, routeIds, timeOptions) {
+function getUpcomingTimes(entry, { routeIds, excludedTripId }, timeOptions) {
   if (!entry) return [];
   return [...entry.departures, ...entry.nextDepartures]
     .filter((departure) => !routeIds || routeIds.includes(departure.routeId))
+    .filter((departure) => departure.tripId !== excludedTripId)
     .map((departure) => describeTime(departure, timeOptions))
     .filter((time) => time.departsAt >= timeOptions.now)
     .sort((a, b) => a.departsAt - b.departsAt);
@@ -62,6 +75,7 @@ export function buildStopBoard({
   tightMinutes,
   readyAt = now,
   routeIds,
+  excludedTripId,
   favoriteRouteIds = [],
   sort = 'distance',
   catchableOnly = false,
@@ -79,7 +93,11 @@ export function buildStopBoard({
     nextDeparture: null,
   };
   const windowEndsAt = readyAt + WINDOW_MS;
-  const times = getUpcomingTimes(entry, routeIds, { now, readyAt, walk, tightMinutes, isStale });
+  const times = getUpcomingTimes(
+    entry,
+    { routeIds, excludedTripId },
+    { now, readyAt, walk, tightMinutes, isStale },
+  );
   // A stale entry's next departure is not the next one if others have left since.
   const hasDepartures = isStale
     ? times.some((time) => time.departsAt <= entry.fetchedAt + WINDOW_MS)

@@ -1,23 +1,41 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../config/constants.js';
-import { buildStopBoard } from '../domain/stopBoard.js';
+import { hasUnreachableLine } from '../domain/boardRows.js';
+import { appendLaterDepartures, buildStopBoard, WINDOW_MS } from '../domain/stopBoard.js';
 import { getWalk } from '../domain/walkTime.js';
 import { selectOriginPoint } from '../store/boards/locationSlice.js';
 import { selectSettings } from '../store/boards/settingsSlice.js';
+import { selectFollowedTrip } from '../store/trip/tripSlice.js';
 import { useDepartures } from './useDepartures.js';
+import { useIsNarrowWindow } from './useIsNarrowWindow.js';
 import { useNow } from './useNow.js';
 import { useStopCatalog } from './useStopCatalog.js';
-
-/** Below this window width, a third chip would leave no room for the headsign. */
-const THREE_CHIP_WIDTH = 360;
 
 /** For an arrival further ahead than this, the current window would hold too few connections. */
 const LATE_ARRIVAL_MS = 10 * MINUTE_MS;
 
-/** The moved window starts this much before the arrival, to include a connection just missed. */
-const ARRIVAL_MARGIN_MS = 3 * MINUTE_MS;
+/** A moved window starts on a multiple of this, so that a clock tick does not cause a request. */
+const WINDOW_STEP_MS = 5 * MINUTE_MS;
+
+const getWindowStart = (time) => new Date(time - (time % WINDOW_STEP_MS)).toISOString();
+
+/** Returns the following window's entries for each Metra station where the rider misses all of a line's trains. */
+function useLaterTrains(targets, entriesByStopId, { origin, walkSpeedMps, readyAt }) {
+  const stopIds = targets
+    .map(({ stop }) => stop)
+    .filter(
+      (stop) =>
+        stop.mode === 'commuter' &&
+        hasUnreachableLine(entriesByStopId[stop.id], {
+          walk: getWalk(origin, stop, walkSpeedMps),
+          now: readyAt,
+        }),
+    )
+    .map(({ id }) => id);
+  return useDepartures(stopIds, { startTime: getWindowStart(readyAt + WINDOW_MS - WINDOW_STEP_MS) })
+    .entriesByStopId;
+}
 
 /**
  * Returns { boards, connection }: one board (see buildStopBoard) for each of `targets`, in order. A
@@ -31,19 +49,23 @@ export function useStopBoards(targets, { connection: transfer, sort, catchableOn
   const catalog = useStopCatalog();
   const riderPoint = useSelector(selectOriginPoint);
   const { walkSpeedMps, tightMinutes } = useSelector(selectSettings);
-  const isNarrow = useWindowDimensions().width < THREE_CHIP_WIDTH;
 
   const isTransfer = Boolean(transfer);
+  // A connection's chips show clock times, which are wider.
+  const maxTimeCount = useIsNarrowWindow() || isTransfer ? 2 : 3;
+  // The rider's own vehicle is not a connection.
+  const excludedTripId = useSelector((state) =>
+    isTransfer ? selectFollowedTrip(state)?.tripId : undefined,
+  );
   const origin = isTransfer ? catalog.getStop(transfer.fromStopId) : riderPoint;
   const readyAt = isTransfer ? Math.max(now, new Date(transfer.arrivesAt).getTime()) : now;
   const startTime =
-    readyAt - now > LATE_ARRIVAL_MS
-      ? new Date(readyAt - ARRIVAL_MARGIN_MS).toISOString()
-      : undefined;
+    readyAt - now > LATE_ARRIVAL_MS ? getWindowStart(readyAt - MINUTE_MS) : undefined;
   const { entriesByStopId, connection } = useDepartures(
     targets.map(({ stop }) => stop.id),
     { startTime },
   );
+  const laterEntries = useLaterTrains(targets, entriesByStopId, { origin, walkSpeedMps, readyAt });
   const { isUnreachable } = connection;
 
   const boards = useMemo(
@@ -54,9 +76,13 @@ export function useStopBoards(targets, { connection: transfer, sort, catchableOn
         ...target,
         ...buildStopBoard({
           ...target,
-          entry: entriesByStopId[target.stop.id],
+          entry: appendLaterDepartures(
+            entriesByStopId[target.stop.id],
+            laterEntries[target.stop.id],
+          ),
           walk: getWalk(origin, target.stop, walkSpeedMps),
-          maxTimeCount: isNarrow || isTransfer ? 2 : 3,
+          maxTimeCount,
+          excludedTripId,
           now,
           readyAt,
           tightMinutes,
@@ -68,9 +94,11 @@ export function useStopBoards(targets, { connection: transfer, sort, catchableOn
     [
       catchableOnly,
       entriesByStopId,
-      isNarrow,
+      excludedTripId,
       isTransfer,
       isUnreachable,
+      laterEntries,
+      maxTimeCount,
       now,
       origin,
       readyAt,

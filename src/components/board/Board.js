@@ -5,6 +5,7 @@ import { SPACING } from '../../config/theme.js';
 import { useBoard } from '../../hooks/useBoard.js';
 import { useBoardFilter } from '../../hooks/useBoardFilter.js';
 import { useBoardRefreshControl } from '../../hooks/useBoardRefreshControl.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useTouchHold } from '../../hooks/useTouchHold.js';
 import BoardAlerts from '../alerts/BoardAlerts.js';
@@ -22,6 +23,7 @@ import StopCard from './StopCard.js';
 /** The 'nearby' or 'metra' board. At large text sizes its status and chips scroll with the list. */
 const Board = ({ board, title }) => {
   const { isLargeText } = useTheme();
+  const isHeaderCompact = useIsNarrowWindow() || isLargeText;
   const contentStyle = useContentStyle({ isTab: true });
   const { filter, sort } = useBoardFilter(board);
   const currentView = useBoard(board);
@@ -36,11 +38,11 @@ const Board = ({ board, title }) => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter, manualPoint, sort]);
 
-  // Large text leaves room to name only a point that the rider chose.
+  // Large text or a narrow phone leaves room to name only a point that the rider chose.
   const status = (
     <BoardStatus
       connection={connection}
-      placeText={isLargeText && !origin.isManual ? null : placeText}
+      placeText={isHeaderCompact && !origin.isManual ? null : placeText}
     />
   );
   const firstFartherBoard = boards.find(({ section }) => section === 'farther');

@@ -36,7 +36,13 @@ const useStyles = createUseStyles(({ isLargeText }) => ({
   },
   row: isLargeText
     ? { gap: SPACING.sm }
-    : { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    : {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: SPACING.xs,
+      },
   chips: isLargeText ? { gap: SPACING.sm } : { flexDirection: 'row', gap: SPACING.xs },
   allChips: isLargeText ? {} : { flexWrap: 'wrap', paddingBottom: SPACING.xs },
 }));

@@ -1,6 +1,8 @@
 import { Fragment } from 'react';
 import AppText from '../common/AppText.js';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The notes of getRowNotes on one wrapping line, or one a line when isStacked. */
 const RowNotes = ({ notes, isStacked }) =>
   notes.length > 0 && (
@@ -9,7 +11,7 @@ const RowNotes = ({ notes, isStacked }) =>
         <Fragment key={text}>
           {index > 0 && (isStacked ? '\n' : ' · ')}
           <AppText color={color} weight={color && 'semibold'}>
-            {text}
+            {color ? text.replaceAll(' ', NO_BREAK_SPACE) : text}
           </AppText>
         </Fragment>
       ))}

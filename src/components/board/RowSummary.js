@@ -12,6 +12,9 @@ import Icon from '../common/Icon.js';
 import RouteBadge from '../common/RouteBadge.js';
 import RowNotes from './RowNotes.js';
 
+/** With less room than this, a headsign would break inside a word, so the chips wrap below it. */
+const MIN_WIDTH = 140;
+
 /**
  * A row's badge, headsign, marks and notes, which a screen reader speaks as one item. A tap is a
  * shortcut to the chip of the row's leading time.
@@ -19,7 +22,7 @@ import RowNotes from './RowNotes.js';
 const RowSummary = ({ row, board, route }) => {
   const navigation = useNavigation();
   const { departure } = row.leadTime ?? row.times[0];
-  const { isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   const disruption = ALERT_EFFECTS[useRouteDisruptions().get(route.id)];
   const isFavorite = board.favoriteRouteIds.includes(route.id);
   const notes = getRowNotes(row, board);
@@ -40,7 +43,7 @@ const RowSummary = ({ row, board, route }) => {
       onPress={() => departure.tripId && navigation.navigate('AlightingPicker', { departure })}
       style={({ pressed }) => [
         styles.target,
-        !isLargeText && styles.fill,
+        !isLargeText && { flexGrow: 1, flexBasis: MIN_WIDTH * fontScale },
         pressed && styles.pressed,
       ]}
     >

@@ -78,6 +78,14 @@ describe('bus and L rows', () => {
     expect(getHeadsigns(buildTestBoard(THREE_ROWS, { routeIds: ['cta:Brn'] }))).toEqual(['Loop']);
   });
 
+  test('excludedTripId removes that trip', () => {
+    const departures = createDepartures([5, 10]);
+
+    expect(
+      getRowMinutes(buildTestBoard(departures, { excludedTripId: departures[0].tripId })),
+    ).toEqual([[10]]);
+  });
+
   test('catchableOnly removes too-late and cancelled times', () => {
     const departures = [
       ...createDepartures([2, 9]),
