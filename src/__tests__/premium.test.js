@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, SECOND_MS } from '../config/constants.js';
-import { selectIsPremium } from '../store/premium/entitlementSlice.js';
+import { entitlementConfirmed, selectIsPremium } from '../store/premium/entitlementSlice.js';
 import { createEntitlementServer, RECOVERY_CODE } from './support/entitlementServer.js';
 import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
 import { createHttpError } from './support/testApi.js';
@@ -86,6 +86,18 @@ describe('subscribing', () => {
     await pressButton('Try again');
 
     expect(isPremium()).toBe(true);
+  });
+
+  test('is offered again when an unconfirmed purchase turns out to have lapsed', async () => {
+    await openPremium();
+    server.error = createHttpError(503, 'store_unavailable');
+    await pressButton(SUBSCRIBE);
+    await setBilling({ subscription: 'lapsed' });
+
+    server.error = null;
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeOnTheScreen();
   });
 
   test('resumes at the next launch when the server was down', async () => {
@@ -195,6 +207,15 @@ describe('a subscriber', () => {
     await flushEffects();
 
     expect(isPremium()).toBe(true);
+  });
+
+  test('keeps Premium when a lapse from before the purchase arrives late', () => {
+    const lastVerifiedAt = new Date(Date.now() - DAY_MS).toISOString();
+
+    act(() => app.store.dispatch(entitlementConfirmed({ tier: 'free', lastVerifiedAt })));
+
+    expect(isPremium()).toBe(true);
+    expect(screen.queryByText(/^Premium has ended/)).toBeNull();
   });
 
   test('is told of a lapse', async () => {

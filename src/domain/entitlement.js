@@ -19,6 +19,14 @@ export function isEntitledToPremium({ tier, expiresAt }, now) {
   return tier === 'premium' && now < Date.parse(expiresAt) + OFFLINE_GRACE_MS;
 }
 
+/** A status check can end after a purchase that began later. Its lapse must not undo that purchase. */
+export function isOutdatedLapse(answer, entitlement) {
+  return (
+    answer.tier === 'free' &&
+    Date.parse(answer.lastVerifiedAt) < Date.parse(entitlement.lastVerifiedAt)
+  );
+}
+
 /**
  * Returns the state of a subscription, for display:
  * - none: this phone has never had one

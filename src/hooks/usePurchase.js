@@ -23,6 +23,8 @@ export function usePurchase() {
   /** An open purchase stays open until the store or the server has news of it. */
   async function checkOpenPurchase() {
     const nextOutcome = await dispatch(refreshEntitlement());
+    // While a payment is pending, "lapsed" describes the previous subscription.
+    if (nextOutcome === 'lapsed' && outcome === 'unconfirmed') return nextOutcome;
     return ['confirmed', 'unconfirmed', 'rejected'].includes(nextOutcome) ? nextOutcome : outcome;
   }
 

@@ -45,6 +45,7 @@ const RecoveryCodeEntryScreen = ({ navigation }) => {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        keyboardType="ascii-capable"
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={changeCode}

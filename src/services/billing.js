@@ -52,13 +52,14 @@ export function createBilling({ storeClient, api, secureStorage }) {
   }
 
   async function restoreFromStore() {
-    try {
-      await storeClient.syncPurchases();
-      const purchases = await rejectAfterTimeout(storeClient.listPurchases());
-      return (await confirmPurchases(purchases)) ?? { outcome: 'noSubscription' };
-    } catch {
-      return { outcome: 'storeUnavailable' };
-    }
+    // The sync fails when the rider dismisses its sign-in, but the phone may list the purchase anyway.
+    const isSynced = await storeClient.syncPurchases().then(
+      () => true,
+      () => false,
+    );
+    const purchases = await rejectAfterTimeout(storeClient.listPurchases()).catch(() => null);
+    if (purchases?.length > 0) return confirmPurchases(purchases);
+    return { outcome: isSynced && purchases ? 'noSubscription' : 'storeUnavailable' };
   }
 
   return {

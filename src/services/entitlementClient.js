@@ -31,7 +31,7 @@ export function createEntitlementClient({ api, secureStorage }) {
     return { outcome: 'confirmed', entitlement };
   }
 
-  /** Runs requests one at a time, so that an older answer never follows a newer one. */
+  /** Runs requests one at a time, so that each sees the code that the previous one stored. */
   function enqueueRequest(sendRequest) {
     previousRequest = previousRequest.then(sendRequest).catch((error) => ({
       outcome: OUTCOMES_BY_ERROR_CODE[error.response?.data?.error?.code] ?? 'unreachable',

@@ -87,6 +87,22 @@ describe('purchase', () => {
   });
 });
 
+describe('a restore whose store sync fails', () => {
+  beforeEach(() => {
+    storeClient.syncPurchases = () => Promise.reject(new Error('Sign-in was cancelled'));
+  });
+
+  test('confirms a purchase that the phone already lists', async () => {
+    expect(await billing.restore()).toMatchObject({ outcome: 'confirmed' });
+  });
+
+  test('does not claim that there is no subscription', async () => {
+    storeClient.listPurchases = async () => [];
+
+    expect(await billing.restore()).toEqual({ outcome: 'storeUnavailable' });
+  });
+});
+
 describe('status', () => {
   test('finds the subscription of the store account after a reinstall', async () => {
     purchase.isFinished = true;

@@ -31,7 +31,8 @@ export function addBillingListeners(startListening) {
 
   startListening({
     actionCreator: entitlementConfirmed,
-    effect({ payload: { tier } }, { dispatch, getOriginalState }) {
+    effect(_action, { dispatch, getState, getOriginalState }) {
+      const { tier } = selectEntitlement(getState());
       const hadPremium = selectEntitlement(getOriginalState()).tier === 'premium';
       if (hadPremium && tier === 'free') dispatch(toastShown({ message: LAPSE_MESSAGE }));
     },

@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { entitlementSchema, isEntitledToPremium } from '../../domain/entitlement.js';
+import {
+  entitlementSchema,
+  isEntitledToPremium,
+  isOutdatedLapse,
+} from '../../domain/entitlement.js';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -12,7 +16,8 @@ export const entitlementSlice = createSlice({
   },
   reducers: {
     /** Dispatched only with the server's answer. */
-    entitlementConfirmed: (state, { payload: entitlement }) => ({ ...state, ...entitlement }),
+    entitlementConfirmed: (state, { payload: entitlement }) =>
+      isOutdatedLapse(entitlement, state) ? state : { ...state, ...entitlement },
   },
   selectors: {
     selectEntitlement: (entitlement) => entitlement,
