@@ -39,6 +39,8 @@ test('symbols', async ({ app, page, captureScreen }) => {
   await captureScreen('guide-symbols');
   await captureScreen('guide-symbols-routes', createScrollOptions(page, 'Routes'));
   await captureScreen('guide-symbols-alerts', createScrollOptions(page, 'Alerts'));
+  await captureScreen('guide-symbols-map', createScrollOptions(page, 'On the map'));
+  await captureScreen('guide-symbols-status', createScrollOptions(page, 'Status'));
 });
 
 test('tutorials', async ({ app, page, captureScreen }) => {

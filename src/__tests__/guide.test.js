@@ -68,6 +68,16 @@ test('a phone number in the guide starts a call', async () => {
   expect(services.links.state.get().openedUrls).toEqual(['tel:3128367000']);
 });
 
+test('a link that the device cannot open is reported', async () => {
+  const { services } = await openGuidePage(/^Fares/);
+  services.links.openUrl = () => Promise.reject(new Error('No app handles tel:'));
+  await pressControl('radio', 'Savings');
+
+  await pressControl('link', '312-836-7000');
+
+  expect(screen.getByText('No app on this device can open that link.')).toBeOnTheScreen();
+});
+
 describe('holiday service', () => {
   const departure = createDeparture();
   const createHandlers = (metersNorth) => ({
@@ -101,6 +111,15 @@ describe('holiday service', () => {
     await openGuidePage(/^Holiday train and bus/);
 
     expect(screen.getByText('Look again in November 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Past schedule, 2026')).toBeOnTheScreen();
+  });
+
+  test('the bus schedule is labelled as past on the train’s last day', async () => {
+    jest.setSystemTime(Date.parse('2026-12-22T18:00:00Z'));
+    await openGuidePage(/^Holiday train and bus/);
+
+    await pressControl('radio', 'Holiday Bus');
+
     expect(screen.getByText('Past schedule, 2026')).toBeOnTheScreen();
   });
 

@@ -15,6 +15,7 @@ import Screen from '../components/common/Screen.js';
 import SectionLabel from '../components/common/SectionLabel.js';
 import { INDEPENDENCE_STATEMENT } from '../config/constants.js';
 import { SPACING } from '../config/theme.js';
+import { useOpenUrl } from '../hooks/useOpenUrl.js';
 import { useServices } from '../hooks/useServices.js';
 
 const CREDITS = [
@@ -51,7 +52,8 @@ const CREDITS = [
 ];
 
 const AboutScreen = () => {
-  const { appShell, links } = useServices();
+  const openUrl = useOpenUrl();
+  const { appShell } = useServices();
 
   return (
     <Screen title="About">
@@ -75,7 +77,7 @@ const AboutScreen = () => {
             key={url}
             role="link"
             trailing={<Icon icon={ExternalLink} color="secondaryText" size={18} />}
-            onPress={() => links.openUrl(url)}
+            onPress={() => openUrl(url)}
             {...credit}
           />
         ))}

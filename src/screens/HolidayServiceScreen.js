@@ -13,7 +13,7 @@ const HolidayServiceScreen = () => {
   return (
     <Screen title="Holiday service">
       <HolidayLiveStatus season={season} />
-      <HolidaySchedule isPast={season.phase === 'over'} />
+      <HolidaySchedule />
       {getSectionPages('holiday').map((page) => (
         <Markdown key={page.id} source={page.markdown} />
       ))}

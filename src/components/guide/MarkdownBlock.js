@@ -39,7 +39,9 @@ const MarkdownBlock = ({ token }) => {
   if (image) {
     return (
       <View accessible role="img" aria-label={image.text}>
-        <View aria-hidden>{ILLUSTRATIONS[image.href]}</View>
+        <View aria-hidden style={styles.illustration}>
+          {ILLUSTRATIONS[image.href]}
+        </View>
       </View>
     );
   }
@@ -53,6 +55,7 @@ const MarkdownBlock = ({ token }) => {
 const styles = StyleSheet.create({
   heading: { marginTop: SPACING.md, paddingHorizontal: SPACING.xs },
   paragraph: { paddingHorizontal: SPACING.xs },
+  illustration: { pointerEvents: 'none' },
   list: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
   listItem: { flexDirection: 'row', gap: SPACING.sm },
   listText: { flex: 1 },

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../hooks/useServices.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import AppText from '../common/AppText.js';
 
 /** Renders inline tokens inside an AppText: bold, links and plain text. */
 const MarkdownInline = ({ tokens }) => {
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
 
   return tokens.map((token, index) => {
     if (token.type === 'strong') {
@@ -22,7 +22,7 @@ const MarkdownInline = ({ tokens }) => {
           color="primary"
           weight="medium"
           style={styles.link}
-          onPress={() => links.openUrl(token.href)}
+          onPress={() => openUrl(token.href)}
         >
           {token.text}
         </AppText>

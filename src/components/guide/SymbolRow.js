@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
+import { createUseStyles } from '../../hooks/useTheme.js';
 import ListRow from '../common/ListRow.js';
 
 /** Explains the `symbol` element. Symbols share one column width, so that the titles line up. */
@@ -8,21 +9,21 @@ const SymbolRow = ({ symbol, title, subtitle }) => (
     title={title}
     subtitle={subtitle}
     leading={
-      <View aria-hidden style={styles.symbol}>
+      <View aria-hidden style={useStyles().symbol}>
         {symbol}
       </View>
     }
   />
 );
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles(({ isLargeText }) => ({
   symbol: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    minWidth: 60,
+    minWidth: isLargeText ? 0 : 60,
   },
-});
+}));
 
 export default SymbolRow;

@@ -1,11 +1,11 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Moon from 'lucide-react-native/icons/moon';
 import Star from 'lucide-react-native/icons/star';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ALERT_EFFECTS } from '../alerts/alertEffects.js';
 import Icon from '../common/Icon.js';
 import IconTile from '../common/IconTile.js';
@@ -14,6 +14,8 @@ import HolidayMark from '../holiday/HolidayMark.js';
 import VehicleSymbol from '../map/VehicleSymbol.js';
 import StopFacilities from '../trip/StopFacilities.js';
 import StopRail from '../trip/StopRail.js';
+import { MAP_SYMBOLS } from './mapSymbols.js';
+import { STATUS_SYMBOLS } from './statusSymbols.js';
 
 const ALERT_EXPLANATIONS = {
   detour: 'The route is off its usual streets or track',
@@ -70,19 +72,14 @@ export function getSymbolGroups({ getRoute }) {
       subtitle: 'Always first on your board',
     },
     {
+      symbol: <Icon icon={Lock} color="secondaryText" />,
+      title: 'Read-only favorite',
+      subtitle: 'One of the extras kept after Premium ended',
+    },
+    {
       symbol: <Icon icon={AlarmClock} />,
       title: 'Alarm',
       subtitle: 'Reminds you before a departure',
-    },
-    {
-      symbol: <IconTile icon={Moon} tone="neutral" />,
-      title: 'No departures',
-      subtitle: 'Nothing leaves in the next 60 minutes',
-    },
-    {
-      symbol: <Icon icon={WifiOff} color="primary" />,
-      title: 'Offline',
-      subtitle: 'You are seeing the last saved times',
     },
   ];
   const alerts = Object.entries(ALERT_EFFECTS).map(([effect, { name, icon, tone }]) => ({
@@ -112,6 +109,16 @@ export function getSymbolGroups({ getRoute }) {
       subtitle: 'One dot for each L line you can change to',
     },
     {
+      symbol: <StopFacilities lines={[]} hasMetra />,
+      title: 'Metra nearby',
+      subtitle: 'You can change to Metra from this stop',
+    },
+    {
+      symbol: <Icon icon={ArrowRightLeft} color="primary" />,
+      title: 'Connections',
+      subtitle: 'Colors count from when you reach the stop',
+    },
+    {
       symbol: <Icon icon={BellRing} color="primary" />,
       title: 'Stop alert',
       subtitle: 'Your phone alerts you as you pass this stop',
@@ -123,5 +130,7 @@ export function getSymbolGroups({ getRoute }) {
     { title: 'Stops', symbols: stops },
     { title: 'Alerts', symbols: alerts },
     { title: 'On a trip', symbols: trips },
+    { title: 'On the map', symbols: MAP_SYMBOLS },
+    { title: 'Status', symbols: STATUS_SYMBOLS },
   ];
 }

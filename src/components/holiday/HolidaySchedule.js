@@ -23,16 +23,16 @@ const TIME_NOTES = {
 };
 
 /** CTA's holiday train and bus days. Collapsed, it starts at the next day that has not passed. */
-const HolidaySchedule = ({ isPast }) => {
+const HolidaySchedule = () => {
   const today = getChicagoParts(useNow()).date;
   const [kind, setKind] = useState('train');
   const [isExpanded, setIsExpanded] = useState(false);
   const days = HOLIDAY_SCHEDULE[kind];
-  const firstIndex = Math.max(
-    days.findIndex(({ date }) => date >= today),
-    0,
-  );
-  const shownDays = isExpanded ? days : days.slice(firstIndex, firstIndex + COLLAPSED_DAY_COUNT);
+  const remainingDays = days.filter(({ date }) => date >= today);
+  const isPast = remainingDays.length === 0;
+  const shownDays = isExpanded
+    ? days
+    : (isPast ? days : remainingDays).slice(0, COLLAPSED_DAY_COUNT);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { STORES } from '../../config/premium.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { useServices } from '../../hooks/useServices.js';
 import Button from '../common/Button.js';
 import Footnote from '../common/Footnote.js';
@@ -8,7 +9,8 @@ import Footnote from '../common/Footnote.js';
 /** The renewal terms and the two links that both stores require beside a subscription. */
 const SubscriptionTerms = () => {
   const navigation = useNavigation();
-  const { billing, links } = useServices();
+  const openUrl = useOpenUrl();
+  const { billing } = useServices();
   const { name, termsUrl } = STORES[billing.storeName];
 
   return (
@@ -22,7 +24,7 @@ const SubscriptionTerms = () => {
           role="link"
           variant="plain"
           label="Terms of use"
-          onPress={() => links.openUrl(termsUrl)}
+          onPress={() => openUrl(termsUrl)}
         />
         <Button
           isCompact

@@ -6,7 +6,7 @@ export const FARE_PAGES = [
     id: 'cta-fares',
     section: 'fares',
     title: 'CTA',
-    version: 1,
+    version: 2,
     markdown: `
 ${PRICE_NOTE}
 
@@ -19,7 +19,7 @@ ${PRICE_NOTE}
 | Bus with cash | $2.50 | $1.25 | |
 | L from O’Hare | $5.00 | | |
 
-**Transfers are free:** take up to 2 more CTA or Pace rides within 2 hours. A cash fare includes no transfer.
+**Transfers are free with Ventra:** take up to 2 more CTA or Pace rides within 2 hours. A cash fare includes no transfer.
 
 A disposable Single-Ride Ticket costs $3.00, or $5.00 at O’Hare, and includes transfers.
 
@@ -39,7 +39,7 @@ A pass starts when you first use it, and covers CTA and Pace. With a pass, board
     id: 'metra-fares',
     section: 'fares',
     title: 'Metra',
-    version: 1,
+    version: 2,
     markdown: `
 ${PRICE_NOTE}
 
@@ -54,7 +54,7 @@ Your fare depends on the zones you ride between. Every Metra station in this app
 | One-Way | $3.75 | $5.50 | $6.75 |
 | Day Pass | $7.50 | $11.00 | $13.50 |
 | Day Pass 5-Pack | $35.75 | $52.25 | $64.25 |
-| Monthly | $75.00 | $110.00 | $135.00 |
+| Monthly | $75 | $110 | $135 |
 
 ## Reduced fare from zone 1
 

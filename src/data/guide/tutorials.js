@@ -89,7 +89,7 @@ Follow your trip in the app. When your stop is next, pull the cord or press a st
     id: 'first-l-ride',
     section: 'tutorials',
     title: 'Your first L ride',
-    version: 1,
+    version: 2,
     markdown: `
 ## Know your color
 
@@ -101,7 +101,7 @@ Several stations share a name but are miles apart, so check the line as well.
 
 ## Tap in
 
-Tap a Ventra Card or a contactless bank card at the gate. A ride is $2.50, or $5.00 from O’Hare. For cash, use the vending machine first.
+Tap a Ventra Card at the gate for $2.50, or $5.00 from O’Hare. You can also tap a contactless bank card. For cash, use the vending machine first.
 
 ## Pick your platform
 

@@ -47,7 +47,8 @@ export function selectHolidayVehicles(state) {
   return isCurrent && vehicles.length > 0 ? vehicles : NO_VEHICLES;
 }
 
+/** Omits null, which is also the tripId of an offline or example departure. */
 export const selectHolidayTripIds = createSelector(
   selectHolidayVehicles,
-  (vehicles) => new Set(vehicles.map(({ tripId }) => tripId)),
+  (vehicles) => new Set(vehicles.map(({ tripId }) => tripId).filter(Boolean)),
 );
