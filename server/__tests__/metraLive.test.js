@@ -1,18 +1,12 @@
-import { toInstant, toIso } from './support/fixtures.js';
+import { toIso } from './support/fixtures.js';
 import { createPosition, createTripUpdate } from './support/realtimeMessages.js';
-import { cleanUp, FEED_PATHS, startTestServer } from './support/testServer.js';
+import { cleanUp, FEED_PATHS, startTestServer, startWithFeeds } from './support/testServer.js';
 
 afterEach(cleanUp);
 
 // The train leaves Aurora at 12:00, 35th St. at 12:40, and reaches Union Station at 12:50.
 const TRAIN = { tripId: 'BNSF_BN1200_V4_A', routeId: 'BNSF', startDate: '20270112' };
 const TRIP_ID = 'metra:20270112:BNSF:1200';
-
-async function startWithFeeds(time, feeds) {
-  const api = await startTestServer({ now: toInstant(time) });
-  await api.publish(feeds);
-  return api;
-}
 
 test.each(['BNSF_BN1200_V4_A', 'BNSF_BN1200_V1_B', 'BNSF_1200_8_2009_5682524'])(
   'the live id %s joins train 1200',

@@ -1,24 +1,23 @@
 import polyline from '@mapbox/polyline';
-import { createBusTrip, createCtaTables, toInstant, toIso } from './support/fixtures.js';
+import {
+  BUS,
+  createBusTrip,
+  createCtaTables,
+  LOOP_TRAIN,
+  toInstant,
+  toIso,
+} from './support/fixtures.js';
 import {
   createCancellation,
   createPosition,
   createTripUpdate,
 } from './support/realtimeMessages.js';
-import { cleanUp, startTestServer } from './support/testServer.js';
+import { cleanUp, startTestServer, startWithFeeds } from './support/testServer.js';
 
 afterEach(cleanUp);
 
-const BUS = { tripId: 'bus1', routeId: '22', startDate: '20270112' };
 const BUS_ID = 'cta:20270112:22:1:43200';
-const TRAIN = { tripId: 'loop1', routeId: 'Brn', startDate: '20270112' };
 const TRAIN_ID = 'cta:20270112:Brn:30001:43200';
-
-async function startWithFeeds(time, feeds, options) {
-  const api = await startTestServer({ now: toInstant(time), ...options });
-  await api.publish(feeds);
-  return api;
-}
 
 async function getPassedSequences(api, tripId) {
   const { stopTimes } = await api.getTrip(tripId);
@@ -29,7 +28,7 @@ describe('stop times', () => {
   test('a live trip has the documented shape', async () => {
     const timestamp = toInstant('12:04:30') / 1000;
     const api = await startWithFeeds('12:05', {
-      ctaTrips: [createTripUpdate(TRAIN, [['30003', '12:12']], { timestamp })],
+      ctaTrips: [createTripUpdate(LOOP_TRAIN, [['30003', '12:12']], { timestamp })],
     });
 
     const trip = await api.getTrip(TRAIN_ID);
@@ -62,7 +61,7 @@ describe('stop times', () => {
 
   test("a Loop train has passed a station's first visit and not its second", async () => {
     const api = await startWithFeeds('12:25', {
-      ctaTrips: [createTripUpdate(TRAIN, [['30004', '12:30']])],
+      ctaTrips: [createTripUpdate(LOOP_TRAIN, [['30004', '12:30']])],
     });
 
     expect(await getPassedSequences(api, TRAIN_ID)).toEqual([1, 2, 3]);
@@ -209,7 +208,9 @@ describe('vehicle', () => {
   });
 
   test('an absent bearing is null', async () => {
-    const api = await startWithFeeds('12:05', { ctaPositions: [createPosition(TRAIN, '007')] });
+    const api = await startWithFeeds('12:05', {
+      ctaPositions: [createPosition(LOOP_TRAIN, '007')],
+    });
 
     expect(await api.getVehicle(TRAIN_ID)).toMatchObject({ vehicleId: '007', bearing: null });
   });

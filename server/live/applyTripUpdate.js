@@ -27,17 +27,18 @@ function matchStopUpdates(timetable, instance, stopUpdates) {
   return { updatesByPosition, detourStops };
 }
 
+/** Prefers the time, since Metra sends a delay of 0 with a late time. NaN means no prediction. */
+const getDelay = ({ time, delayMs }, scheduledTime) =>
+  time === null ? (delayMs ?? NaN) : time - scheduledTime;
+
 /** Fills `times` and `skippedPositions`, carrying each delay forward to the stops with no update. */
 function predictStops(liveTrip, updatesByPosition, { isDetoured }) {
   const { instance, times, skippedPositions } = liveTrip;
+  const firstUpdated = updatesByPosition.findIndex(Boolean);
   const lastUpdated = updatesByPosition.findLastIndex(Boolean);
   let delayMs = NaN;
   let previousTime = 0;
-  for (
-    let position = updatesByPosition.findIndex(Boolean);
-    position < times.length;
-    position += 1
-  ) {
+  for (let position = firstUpdated; position < times.length; position += 1) {
     const update = updatesByPosition[position];
     // A detoured bus lists the stops that it serves, so a gap in the list is bypassed.
     if (update ? update.isSkipped : isDetoured && position < lastUpdated) {
@@ -45,8 +46,7 @@ function predictStops(liveTrip, updatesByPosition, { isDetoured }) {
       continue;
     }
     const scheduledTime = getScheduledTime(instance, position);
-    if (update)
-      delayMs = update.time === null ? (update.delayMs ?? NaN) : update.time - scheduledTime;
+    if (update) delayMs = getDelay(update, scheduledTime);
     if (Number.isNaN(delayMs)) continue;
     previousTime = Math.max(previousTime, scheduledTime + delayMs);
     times[position] = previousTime;
@@ -104,11 +104,12 @@ export function applyTripUpdate({ agency, timetable, instance, update, previous,
     predictStops(liveTrip, updatesByPosition, update.trip);
     const passedCount = countPassedStops(liveTrip, firstUpdated, history, updateTime);
     if (liveTrip.times.some(Boolean)) {
-      // A prediction overrides earlier progress, since a train is sometimes tagged with the wrong trip.
+      // Predictions override earlier progress: a train is sometimes tagged with the wrong trip.
       liveTrip.passedCount = passedCount;
       liveTrip.updatedAt = updateTime;
       agency.correctPredictions(liveTrip);
-    } else {
+    } else if (updatesByPosition.some((stopUpdate) => stopUpdate?.isSkipped === false)) {
+      // A list of NO_DATA stops shows where the vehicle is. A skipped stop alone does not.
       liveTrip.passedCount = Math.max(liveTrip.passedCount, passedCount);
     }
   }

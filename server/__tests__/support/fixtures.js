@@ -135,3 +135,7 @@ export function createMetraTables(
   const routes = [{ route_id: 'BNSF', route_short_name: 'BNSF', route_type: 2 }];
   return createTables(trips, { stops: METRA_STOPS, routes, ...tables });
 }
+
+/** GTFS-Realtime descriptors of the default CTA trips. Both leave their first stop at 12:00. */
+export const BUS = { tripId: 'bus1', routeId: '22', startDate: '20270112' };
+export const LOOP_TRAIN = { tripId: 'loop1', routeId: 'Brn', startDate: '20270112' };

@@ -119,3 +119,10 @@ export async function startTestServer({
     },
   };
 }
+
+/** Starts a test server at a Chicago time and publishes live feeds; see `publish`. */
+export async function startWithFeeds(time, entitiesByFeed, options) {
+  const api = await startTestServer({ now: toInstant(time), ...options });
+  await api.publish(entitiesByFeed);
+  return api;
+}
