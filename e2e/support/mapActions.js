@@ -14,7 +14,7 @@ export async function zoomMap(page, levelCount) {
 
 /** Opens a station's sheet on the system map, through the list of lines. */
 export async function selectStation(page, lineName, stationName) {
-  const closeButton = page.getByRole('button', { name: 'Close' });
+  const closeButton = page.getByRole('button', { name: 'Close', exact: true });
   if (await closeButton.isVisible()) await closeButton.click();
   await page.getByRole('button', { name: 'Lines and stations' }).click();
   await page.getByRole('button', { name: lineName }).click();

@@ -5,6 +5,7 @@ import ListRow from '../components/common/ListRow.js';
 import RouteBadge from '../components/common/RouteBadge.js';
 import Screen from '../components/common/Screen.js';
 import SectionLabel from '../components/common/SectionLabel.js';
+import { getSpokenRouteName } from '../domain/routeNames.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
 import { useSystemMap } from '../hooks/useSystemOverlays.js';
 
@@ -12,6 +13,10 @@ const SECTIONS = [
   { mode: 'rail', title: 'L lines' },
   { mode: 'commuter', title: 'Metra lines' },
 ];
+
+/** "Red Line", or "Metra UP-N, Union Pacific North". */
+const getSpokenLineName = (route) =>
+  route.mode === 'rail' ? route.longName : `${getSpokenRouteName(route)}, ${route.longName}`;
 
 /** The system map as a list, which a screen reader can use. */
 const LinesScreen = ({ navigation, route: { params } }) => {
@@ -26,6 +31,7 @@ const LinesScreen = ({ navigation, route: { params } }) => {
       leading={<RouteBadge route={route} />}
       title={route.longName}
       subtitle={`${stationIds.length} stations`}
+      label={`${getSpokenLineName(route)}, ${stationIds.length} stations`}
       onPress={() => navigation.navigate('LineStations', { ...params, routeId: route.id })}
     />
   );
