@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 import { groupRuns, sampleLine, toPlane } from './plane.js';
 import { createSampleIndex, getCosine } from './sampleIndex.js';
 
-export const SAMPLE_SPACING_METERS = 15;
+const SAMPLE_SPACING_METERS = 15;
 const SHAPE_TOLERANCE_METERS = 4;
 
 /** A shorter departure from the drawn line is a crossover or a turning loop, not a branch. */
