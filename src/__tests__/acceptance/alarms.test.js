@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '../../config/constants.js';
 import { alarmSaved, selectAlarms } from '../../store/alarms/alarmsSlice.js';
 import { registerBackgroundTasks } from '../../store/openStore.js';
@@ -9,6 +9,7 @@ import {
   createTimetableHandler,
   PREMIUM_ACTION,
 } from '../support/alarmRecords.js';
+import { pressControl } from '../support/controls.js';
 import {
   advanceTime,
   flushEffects,
@@ -50,11 +51,6 @@ async function renderWithAlarm({
   return { ...app, changesByTime, getNotifications: app.services.notifications.state.get };
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushEffects();
-}
-
 async function closeAppFor(app, durationMs) {
   await app.store.flushWrites();
   screen.unmount();
@@ -66,10 +62,10 @@ test('acceptance check 11: an alarm fires 10 minutes before the predicted time',
   app.changesByTime[TRAIN_840] = predict('08:43');
   await openLink(app, 'catch312://stop/cta:41320');
 
-  await press('button', 'Set an alarm');
-  await press('radio', '8:40 AM');
-  await press('radio', '10 minutes before');
-  await press('button', 'Save alarm');
+  await pressControl('button', 'Set an alarm');
+  await pressControl('radio', '8:40 AM');
+  await pressControl('radio', '10 minutes before');
+  await pressControl('button', 'Save alarm');
   await returnToAppAt(app, '08:32');
   await advanceTo('08:34');
 
@@ -227,7 +223,7 @@ describe('the Alarms screen', () => {
   test('switching an alarm off cancels its notifications', async () => {
     const app = await openAlarms();
 
-    await press('switch', /Rings today at 8:30 AM/);
+    await pressControl('switch', /Rings today at 8:30 AM/);
 
     expect(app.getNotifications().pending).toEqual([]);
   });
@@ -235,10 +231,10 @@ describe('the Alarms screen', () => {
   test('an edit replaces the alarm’s notifications', async () => {
     const app = await openAlarms();
 
-    await press('button', /^Edit 8:40 AM/);
-    await press('radio', '5 PM');
-    await press('radio', '5:20 PM');
-    await press('button', 'Save alarm');
+    await pressControl('button', /^Edit 8:40 AM/);
+    await pressControl('radio', '5 PM');
+    await pressControl('radio', '5:20 PM');
+    await pressControl('button', 'Save alarm');
 
     expect(screen.getByText('Rings today at 5:10 PM')).toBeOnTheScreen();
     expect(app.getNotifications().pending[0].fireAt).toBe(getTime('17:10'));
@@ -248,20 +244,20 @@ describe('the Alarms screen', () => {
     const app = await openAlarms();
     act(() => app.services.network.state.set({ isOnline: false }));
 
-    await press('button', /^Edit 8:40 AM/);
-    await press('radio', '5 minutes before');
-    await press('button', 'Save alarm');
+    await pressControl('button', /^Edit 8:40 AM/);
+    await pressControl('radio', '5 minutes before');
+    await pressControl('button', 'Save alarm');
 
     expect(app.getNotifications().pending[0].fireAt).toBe(getTime('08:35'));
   });
 
   test('a deleted alarm can be restored', async () => {
     await openAlarms();
-    await press('button', /^Edit 8:40 AM/);
-    await press('button', 'Delete alarm');
+    await pressControl('button', /^Edit 8:40 AM/);
+    await pressControl('button', 'Delete alarm');
     expect(screen.getByText('No alarms yet')).toBeOnTheScreen();
 
-    await press('button', 'Undo');
+    await pressControl('button', 'Undo');
 
     expect(screen.getByText('Rings today at 8:30 AM')).toBeOnTheScreen();
   });
@@ -271,7 +267,7 @@ describe('the Alarms screen', () => {
       prepare: ({ notifications }) => notifications.state.set({ permission: 'denied' }),
     });
 
-    await press('button', 'Open settings');
+    await pressControl('button', 'Open settings');
     allowNotifications(app.services);
     act(() => app.services.lifecycle.state.set({ isForeground: true }));
     await flushEffects();
@@ -285,7 +281,7 @@ describe('the Alarms screen', () => {
       notifications.state.set({ permission: 'granted', requiresExactAlarmOptIn: true });
     const app = await openAlarms({ prepare });
 
-    await press('button', 'Open the setting');
+    await pressControl('button', 'Open the setting');
 
     expect(app.getNotifications().exactAlarmSettingsOpenCount).toBe(1);
   });

@@ -1,4 +1,5 @@
-import { BACKOFF_DELAYS_MS, BOARD_REFRESH_MS } from '../../config/constants.js';
+import { BOARD_REFRESH_MS } from '../../config/constants.js';
+import { getRefreshDelayMs } from '../../utils/backoff.js';
 import { selectAlerts } from '../alerts/alertsSlice.js';
 import { selectFavorites } from '../alerts/favoritesSlice.js';
 import {
@@ -64,9 +65,7 @@ function addAlarmListeners(startListening) {
       const startedAt = clock.now();
       nextRefreshAt = startedAt + BOARD_REFRESH_MS;
       failureCount = (await dispatch(refreshAlarmLookups())) ? 0 : failureCount + 1;
-      if (failureCount > 0)
-        nextRefreshAt =
-          startedAt + BACKOFF_DELAYS_MS[Math.min(failureCount, BACKOFF_DELAYS_MS.length) - 1];
+      nextRefreshAt = startedAt + getRefreshDelayMs(BOARD_REFRESH_MS, failureCount);
     },
   });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../config/constants.js';
 import { registerBackgroundTasks } from '../store/openStore.js';
 import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
@@ -8,6 +8,7 @@ import {
   createTimetableHandler,
   PREMIUM_ACTION,
 } from './support/alarmRecords.js';
+import { pressControl } from './support/controls.js';
 import { createFavoriteAction } from './support/favorites.js';
 import { createAlert } from './support/records.js';
 import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
@@ -17,11 +18,6 @@ import {
   createTripHandlers,
   getEpochAfterStart,
 } from './support/tripRecords.js';
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushEffects();
-}
 
 async function setFake(fake, changes) {
   act(() => fake.state.set(changes));
@@ -91,9 +87,9 @@ describe('the stop alert', () => {
     const app = await renderRide({ prepare: null });
     await openLink(app, 'catch312://trip');
 
-    await press('button', 'Stop alert, off');
-    await press('switch', /Alert me before my stop/);
-    await press('button', 'Increase stops before');
+    await pressControl('button', 'Stop alert, off');
+    await pressControl('switch', /Alert me before my stop/);
+    await pressControl('button', 'Increase stops before');
 
     expect(app.services.notifications.state.get().pending).toMatchObject([
       { title: '2 stops to Chicago', fireAt: getEpochAfterStart(14) },
@@ -104,7 +100,7 @@ describe('the stop alert', () => {
     const app = await renderRide();
     await openLink(app, 'catch312://trip');
 
-    await press('button', 'End trip');
+    await pressControl('button', 'End trip');
 
     expect(app.services.notifications.state.get().pending).toEqual([]);
   });
@@ -154,8 +150,8 @@ describe('the lock screen trip', () => {
   async function showOnLockScreen(options) {
     const app = await renderRide(options);
     await openLink(app, 'catch312://trip');
-    await press('button', 'Lock screen, off');
-    await press('switch', /Show on the lock screen/);
+    await pressControl('button', 'Lock screen, off');
+    await pressControl('switch', /Show on the lock screen/);
     return app.services.lockScreen.state;
   }
 
