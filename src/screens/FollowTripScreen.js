@@ -1,6 +1,7 @@
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import Button from '../components/common/Button.js';
 import EmptyState from '../components/common/EmptyState.js';
 import Screen from '../components/common/Screen.js';
 import RideStopRow, { getListedStops } from '../components/trip/RideStopRow.js';
@@ -11,7 +12,7 @@ import TripOutcome from '../components/trip/TripOutcome.js';
 import TripView from '../components/trip/TripView.js';
 import { getTripProgress } from '../domain/tripProgress.js';
 import { isTripInProgress } from '../domain/tripState.js';
-import { describeTrip } from '../domain/tripText.js';
+import { describeTrip, hasArrivalTime } from '../domain/tripText.js';
 import { useNow } from '../hooks/useNow.js';
 import { selectStopAlertSequence } from '../store/alarms/tripSelectors.js';
 import { selectLatestTrip, tripDismissed } from '../store/trip/tripSlice.js';
@@ -52,6 +53,9 @@ const FollowTripScreen = ({ navigation }) => {
 
   const progress = getTripProgress(trip, now);
   const isInProgress = isTripInProgress(trip);
+  // With no arrival there is nothing to share or to be alerted to.
+  const hasArrival = hasArrivalTime(progress);
+  const handleEnd = () => closeTrip(endTrip());
 
   return (
     <TripView
@@ -71,8 +75,11 @@ const FollowTripScreen = ({ navigation }) => {
     >
       {isInProgress ? (
         <>
-          <TripActions trip={trip} onEnd={() => closeTrip(endTrip())} />
+          {hasArrival && <TripActions trip={trip} onEnd={handleEnd} />}
           <TripNotices trip={trip} progress={progress} />
+          {!hasArrival && (
+            <Button isCompact variant="danger" label="End trip" onPress={handleEnd} />
+          )}
         </>
       ) : (
         <TripOutcome trip={trip} progress={progress} onDone={() => closeTrip(tripDismissed())} />

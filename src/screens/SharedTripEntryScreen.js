@@ -55,9 +55,6 @@ const SharedTripEntryScreen = ({ navigation }) => {
       footer={<Button label="Follow trip" isBusy={isBusy} onPress={submitCode} />}
     >
       <Card isPadded>
-        <AppText color="secondaryText">
-          Type the code that a rider sent you, or paste their link or whole message.
-        </AppText>
         <TextField
           label="Trip code"
           icon={Ticket}
@@ -72,6 +69,9 @@ const SharedTripEntryScreen = ({ navigation }) => {
           onChangeText={changeInput}
           onSubmitEditing={submitCode}
         />
+        <AppText color="secondaryText">
+          Type the code that a rider sent you, or paste their link or whole message.
+        </AppText>
       </Card>
       <Footnote>
         Following is free. You see their bus or train and its arrival time, until the trip ends.

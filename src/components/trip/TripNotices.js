@@ -15,6 +15,7 @@ import TripSignalNotice from './TripSignalNotice.js';
 const TripNotices = ({ trip, progress }) => {
   const now = useNow();
   const { error } = useSelector(selectTripRefresh);
+  const { skipped, stopName } = progress.alightStop;
   const alightStop = useStopCatalog().getStop(trip.alightStopId);
 
   if (needsReplacement(progress)) {
@@ -27,13 +28,13 @@ const TripNotices = ({ trip, progress }) => {
   }
   return (
     <>
-      {progress.alightStop.skipped && (
-        <SkippedStopNotice trip={trip} stopName={progress.alightStop.stopName} />
+      {skipped && <SkippedStopNotice trip={trip} stopName={stopName} />}
+      {!skipped && getMissLikelihood(progress, now) === 'likely' && (
+        <MissedRideButton route={trip.route} />
       )}
-      {getMissLikelihood(progress, now) === 'likely' && <MissedRideButton route={trip.route} />}
       <TripSignalNotice trip={trip} progress={progress} error={error} />
       <DetourBanner routeId={trip.routeId} />
-      {alightStop && !progress.alightStop.skipped && (
+      {alightStop && !skipped && (
         <OutageNotice stop={alightStop} routeId={trip.routeId} isStopNamed />
       )}
       <BackgroundRefreshNotice />

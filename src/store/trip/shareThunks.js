@@ -22,7 +22,6 @@ const { createShare, getShare, deleteShare } = api.injectEndpoints({
     }),
     getShare: build.query({
       query: (code) => ({ url: `/v1/shares/${encodeURIComponent(code)}` }),
-      keepUnusedDataFor: 0,
       responseSchema: z.object({
         tripId: z.string(),
         alightStopId: z.string(),

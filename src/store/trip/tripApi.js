@@ -3,18 +3,15 @@ import { stopTimesResponseSchema, vehicleResponseSchema } from './tripSchemas.js
 
 const getTripUrl = (tripId, resource) => `/v1/trips/${encodeURIComponent(tripId)}/${resource}`;
 
-// No result is cached: the removal of an old one would abort the request that is in flight.
 const { getStopTimes, getVehicle } = api.injectEndpoints({
   endpoints: (build) => ({
     getStopTimes: build.query({
       query: (tripId) => ({ url: getTripUrl(tripId, 'stop-times') }),
       responseSchema: stopTimesResponseSchema,
-      keepUnusedDataFor: 0,
     }),
     getVehicle: build.query({
       query: (tripId) => ({ url: getTripUrl(tripId, 'vehicle') }),
       responseSchema: vehicleResponseSchema,
-      keepUnusedDataFor: 0,
     }),
   }),
 }).endpoints;
