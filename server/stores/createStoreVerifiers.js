@@ -5,7 +5,7 @@ import { createGooglePlayVerifier } from './googlePlayVerifier.js';
  * @typedef {object} Subscription A store's current answer about one subscription.
  * @property {string} reference Identifies the subscription in `fetchSubscription`.
  * @property {string | null} previousReference The subscription that this one replaces.
- * @property {boolean} isActive False after a lapse or a refund, and before the first payment.
+ * @property {boolean} isActive False after a lapse or a refund.
  * @property {boolean} willRenew
  * @property {Date | null} expiresAt
  */

@@ -1,7 +1,7 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { parseStoreResponse, requestStore } from './requestStore.js';
-import { PurchaseRejectedError } from './storeErrors.js';
+import { PurchaseRejectedError, StoreUnavailableError } from './storeErrors.js';
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const ASSERTION_LIFETIME_SECONDS = 300;
@@ -89,6 +89,11 @@ export function createGooglePlayVerifier({
     const purchase = parseStoreResponse(subscriptionPurchaseSchema, response);
     const lineItem = purchase.lineItems.find((item) => item.productId === productId);
     if (!lineItem) throw new PurchaseRejectedError(`it is not a subscription to ${productId}`);
+
+    // The app sends only paid purchases, and would take an inactive answer for a lapse.
+    if (purchase.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
+      throw new StoreUnavailableError('it has not recorded the first payment yet');
+    }
 
     const expiresAt = lineItem.expiryTime ?? null;
     return {
