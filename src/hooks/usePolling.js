@@ -1,14 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { BACKOFF_DELAYS_MS } from '../config/constants.js';
 import { selectIsForeground, selectIsOnline } from '../store/appSlice.js';
+import { getRefreshDelayMs } from '../utils/backoff.js';
 import { useIsScreenVisible } from './useIsScreenVisible.js';
 import { useServices } from './useServices.js';
-
-function getDelayMs(intervalMs, failureCount) {
-  if (failureCount === 0) return intervalMs;
-  return BACKOFF_DELAYS_MS[Math.min(failureCount, BACKOFF_DELAYS_MS.length) - 1];
-}
 
 /**
  * Calls the memoized async `load` every intervalMs while the screen is visible, the app is in the
@@ -52,7 +47,7 @@ export function usePolling(load, { intervalMs, isEnabled = true }) {
     if (!isEnabled || !isVisible || !isForeground || !isOnline) return undefined;
 
     const { endedAt, failureCount } = lastAttempt;
-    const delayMs = getDelayMs(intervalMs, failureCount);
+    const delayMs = getRefreshDelayMs(intervalMs, failureCount);
     const isOutdated = wasOffline.current || (lastAttempt.load !== load && failureCount === 0);
     const remainingMs = isOutdated ? 0 : Math.min(endedAt + delayMs - clock.now(), delayMs);
     wasOffline.current = false;
