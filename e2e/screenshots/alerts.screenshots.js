@@ -14,7 +14,15 @@ import { RIDES, startRide } from '../support/tripSteps.js';
 const getStopLink = (stopId) => `catch312://stop/${stopId}`;
 const scrollIntoView = (locator) => () =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-const leaveUnanswered = (page, url) => page.route(url, () => {});
+
+/** Capturing every variant takes longer than the app's request timeout, so that is disabled too. */
+async function leaveUnanswered(page, url) {
+  const disableTimeout = () =>
+    void Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+  await page.addInitScript(disableTimeout);
+  await page.evaluate(disableTimeout);
+  await page.route(url, () => {});
+}
 
 test('stop detail', async ({ app, page, scenario, captureScreen }) => {
   await scenario.addEvent({ type: 'elevatorOutage', stopId: STOP_IDS.fullerton });
@@ -96,8 +104,12 @@ test('favorites', async ({ app, page, scenario, captureScreen }) => {
   await getButton(page, 'Manage favorites').click();
   await captureScreen('favorites-editing');
 
-  await getButton(page, 'Remove Ogilvie, Zone 1').click();
-  await captureScreen('favorites-undo');
+  // The toast would expire between variants.
+  async function removeAgain() {
+    await seedFavorites(app, [FAVORITES[2]]);
+    await getButton(page, 'Remove Ogilvie, Zone 1').dispatchEvent('click');
+  }
+  await captureScreen('favorites-undo', { prepare: removeAgain });
 });
 
 test('favorites after a lapse', async ({ app, page, captureScreen }) => {

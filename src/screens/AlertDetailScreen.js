@@ -11,10 +11,10 @@ import Screen from '../components/common/Screen.js';
 import { getAgencyId } from '../domain/alerts.js';
 import { AGENCY_NAMES } from '../domain/alertText.js';
 import { useAlert } from '../hooks/useAlerts.js';
-import { useServices } from '../hooks/useServices.js';
+import { useOpenUrl } from '../hooks/useOpenUrl.js';
 
 const AlertDetailScreen = ({ navigation, route }) => {
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const { alert, hasEnded, feed } = useAlert(route.params.alertId);
 
   if (!alert) {
@@ -46,7 +46,7 @@ const AlertDetailScreen = ({ navigation, route }) => {
           variant="secondary"
           icon={ExternalLink}
           label={`Open on ${AGENCY_NAMES[getAgencyId(alert)]}’s website`}
-          onPress={() => links.openUrl(alert.url)}
+          onPress={() => openUrl(alert.url)}
         />
       )}
     </Screen>

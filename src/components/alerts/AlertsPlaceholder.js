@@ -16,7 +16,7 @@ const PROBLEM_STATES = {
   failed: {
     icon: CloudOff,
     title: 'Couldn’t load alerts',
-    message: 'Something went wrong on our side.',
+    message: 'The service isn’t responding.',
   },
 };
 

@@ -17,7 +17,7 @@ import StopToolbar, { TOOLBAR_HEIGHT } from './StopToolbar.js';
 /** Below the status bar. */
 const MAP_HEIGHT = 144;
 
-/** Downtown, over 60 stops lie within 400 m; the first render draws only the first few. */
+/** Downtown, dozens of stops lie within 400 m; the first render draws only the first few. */
 const INITIAL_ITEM_COUNT = 6;
 
 function getSections(closeBoards) {
