@@ -89,6 +89,7 @@ export default {
             name: WIDGET_NAME,
             label: WIDGET_LABEL,
             description: WIDGET_DESCRIPTION,
+            previewImage: './assets/widget-preview.png',
             minWidth: '110dp',
             minHeight: '110dp',
             targetCellWidth: 4,
