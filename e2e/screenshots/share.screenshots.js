@@ -27,8 +27,11 @@ test('the sender’s view of a share', async ({ app, page, scenario, captureScre
   await scenario.updateSettings({ hasEverydayAlerts: false });
   await startRide(app, RIDES.redLine, { isPremium: true });
   await shareTrip(app);
-  await getTripSummary(page).click();
   await captureScreen('share-sender');
+
+  await getTripSummary(page).click();
+  await expect(page.getByRole('button', { name: 'Stop sharing' })).toBeInViewport();
+  await captureScreen('share-sender-expanded');
 });
 
 test('a wrong share code', async ({ app, page, captureScreen }) => {
