@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { describeError } from '../feeds/fetchUpstream.js';
 import { createRepeatingTask } from '../feeds/repeatingTask.js';
 import { fetchGtfsZip } from './fetchGtfsZip.js';
-import { importTimetableInWorker } from './importTimetable.js';
+import { importTimetableInBackground } from './importTimetable.js';
 import { getChicagoDate, MINUTE_MS } from './serviceDates.js';
 import { createTimetableCache } from './timetableCache.js';
 
@@ -35,7 +35,11 @@ export function createAgencyTimetable({ agencyId, source, config, clock, logger 
   let failureCount = 0;
 
   async function importZip(zipPath) {
-    const timetable = await importTimetableInWorker({ agencyId, zipPath, signal: shutdown.signal });
+    const timetable = await importTimetableInBackground({
+      agencyId,
+      zipPath,
+      signal: shutdown.signal,
+    });
     await preloadTrips(timetable, clock.now());
     return timetable;
   }

@@ -19,7 +19,7 @@ function getLatestTime(patterns) {
   return latestTime;
 }
 
-/** Parses and validates a GTFS zip into plain data that a worker thread can post. */
+/** Parses and validates a GTFS zip into plain data that can be sent to another process. */
 export function parseGtfs({ agencyId, zipPath }) {
   return withGtfsArchive(zipPath, async (archive) => {
     await assertNoFrequencies(archive);
