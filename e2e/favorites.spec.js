@@ -16,15 +16,22 @@ async function openEditor(app) {
 
 async function dragFavorite(page, fromIndex, toIndex) {
   const handles = page.getByTestId('drag-handle');
-  await handles.nth(fromIndex).hover();
-  const target = await handles.nth(toIndex).boundingBox();
-  await page.mouse.down();
-  // The list picks the row up on the frame after the press.
-  await page.waitForTimeout(300);
+  const getHandleBox = (index) => handles.nth(index).boundingBox();
+  const target = await getHandleBox(toIndex);
+
+  // The list ignores a press until it has measured its rows. A row that it picks up grows.
+  await expect(async () => {
+    await page.mouse.up();
+    await handles.nth(fromIndex).hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await getHandleBox(fromIndex)).width, { timeout: 2000 })
+      .toBeGreaterThan(target.width);
+  }).toPass();
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, {
     steps: DRAG_STEP_COUNT,
   });
-  await page.waitForTimeout(300);
+  await expect.poll(async () => (await getHandleBox(toIndex)).y).not.toBe(target.y);
   await page.mouse.up();
 }
 

@@ -1,13 +1,12 @@
 import { getDistanceMeters } from '../utils/geometry.js';
 
 const CLOSE_STOP_RADIUS_METERS = 400;
-/** Reaches from Lake to Washington/Wabash, the transfer that CTA recommends between the Red Line and the Loop. */
-const STATION_TRANSFER_RADIUS_METERS = 250;
-const BUS_TRANSFER_RADIUS_METERS = 150;
+/** A station's position is the middle of its platform, which can be this far from its bus stops. */
+const BUS_TRANSFER_RADIUS_METERS = 200;
 const MODE_ORDER = ['rail', 'commuter', 'bus'];
 
 /** The L stations that serve each Metra station. Several are over 400 m away, under another name. */
-export const L_STATION_IDS_BY_METRA_ID = {
+const L_STATION_IDS_BY_METRA_ID = {
   'metra:CUS': ['cta:40430', 'cta:40040'], // Clinton (Blue), Quincy
   'metra:OTC': ['cta:41160'], // Clinton (Green, Pink)
   'metra:LSS': ['cta:40160', 'cta:41340', 'cta:40040'], // LaSalle/Van Buren, LaSalle, Quincy
@@ -26,43 +25,64 @@ export const L_STATION_IDS_BY_METRA_ID = {
   'metra:EVANSTON': ['cta:40050'], // Davis
 };
 
-function getPairedStationIds(stopId) {
-  return (
-    L_STATION_IDS_BY_METRA_ID[stopId] ??
-    Object.keys(L_STATION_IDS_BY_METRA_ID).filter((metraId) =>
-      L_STATION_IDS_BY_METRA_ID[metraId].includes(stopId),
-    )
-  );
-}
+/** Transfers between two stations of one agency. Other stations that are close are not transfers. */
+const SAME_AGENCY_PAIRS = [
+  ['cta:40560', 'cta:40070'], // Jackson (Red), Jackson (Blue)
+  ['cta:40560', 'cta:40850'], // Jackson (Red), Library
+  ['cta:40070', 'cta:40850'], // Jackson (Blue), Library
+  ['cta:41660', 'cta:40370'], // Lake, Washington (Blue)
+  ['cta:41660', 'cta:41700'], // Lake, Washington/Wabash, while State/Lake is closed
+  ['metra:BLUEISLAND', 'metra:VERMONT'], // Blue Island (ME), Blue Island-Vermont (RI)
+];
 
-function findConnectedStops(catalog, stop, radiusMeters) {
-  const stopsInRadius = catalog.findStopsWithin(stop, radiusMeters).map((match) => match.stop);
-  const pairedStations = getPairedStationIds(stop.id).flatMap(
-    (stopId) => catalog.getStop(stopId) ?? [],
+export const STATION_PAIRS = [
+  ...SAME_AGENCY_PAIRS,
+  ...Object.entries(L_STATION_IDS_BY_METRA_ID).flatMap(([metraId, stationIds]) =>
+    stationIds.map((stationId) => [metraId, stationId]),
+  ),
+];
+
+const routeNameCollator = new Intl.Collator('en', { numeric: true });
+
+const compareRoutes = (first, second) =>
+  MODE_ORDER.indexOf(first.mode) - MODE_ORDER.indexOf(second.mode) ||
+  routeNameCollator.compare(first.shortName, second.shortName);
+
+const findPairedStations = (catalog, stop) =>
+  STATION_PAIRS.filter((pair) => pair.includes(stop.id)).flatMap(
+    (pair) => catalog.getStop(pair.find((stopId) => stopId !== stop.id)) ?? [],
   );
-  return [...new Set([...stopsInRadius, ...pairedStations])]
-    .filter(({ id }) => id !== stop.id)
+
+const findOtherStopsWithin = (catalog, stop, radiusMeters) =>
+  catalog
+    .findStopsWithin(stop, radiusMeters)
+    .map((match) => match.stop)
+    .filter(({ id }) => id !== stop.id);
+
+/** Returns [{ stop, distanceMeters }], nearest first: stops within 400 m, and paired stations. */
+export function findCloseStops(catalog, stop) {
+  const closeStops = new Set([
+    ...findOtherStopsWithin(catalog, stop, CLOSE_STOP_RADIUS_METERS),
+    ...findPairedStations(catalog, stop),
+  ]);
+  return [...closeStops]
     .map((other) => ({ stop: other, distanceMeters: getDistanceMeters(stop, other) }))
-    .sort((a, b) => a.distanceMeters - b.distanceMeters);
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
-/** Returns [{ stop, distanceMeters }], nearest first: stops within 400 m, and paired L or Metra stations. */
-export const findCloseStops = (catalog, stop) =>
-  findConnectedStops(catalog, stop, CLOSE_STOP_RADIUS_METERS);
-
-/** Returns the routes, other than the stop's own, that a rider can change to: L, Metra, then buses. */
+/**
+ * Returns the routes, other than the stop's own, that a rider can change to: L, Metra, then buses.
+ * Distance decides a transfer to or from a bus, and STATION_PAIRS one between two stations.
+ */
 export function findTransfers(catalog, stop) {
-  const routeIds = findConnectedStops(catalog, stop, STATION_TRANSFER_RADIUS_METERS)
-    .filter(
-      (match) => match.stop.mode !== 'bus' || match.distanceMeters <= BUS_TRANSFER_RADIUS_METERS,
-    )
-    .flatMap((match) => match.stop.routeIds);
+  const busTransferStops = findOtherStopsWithin(catalog, stop, BUS_TRANSFER_RADIUS_METERS).filter(
+    (other) => stop.mode === 'bus' || other.mode === 'bus',
+  );
+  const routeIds = [...findPairedStations(catalog, stop), ...busTransferStops].flatMap(
+    (other) => other.routeIds,
+  );
   return [...new Set(routeIds)]
     .filter((routeId) => !stop.routeIds.includes(routeId))
     .map(catalog.getRoute)
-    .sort(
-      (a, b) =>
-        MODE_ORDER.indexOf(a.mode) - MODE_ORDER.indexOf(b.mode) ||
-        a.shortName.localeCompare(b.shortName, 'en', { numeric: true }),
-    );
+    .sort(compareRoutes);
 }

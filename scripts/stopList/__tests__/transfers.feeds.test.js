@@ -2,11 +2,7 @@ import path from 'node:path';
 import { importTimetable } from '../../../server/timetable/importTimetable.js';
 import { findStepFreeAlternatives } from '../../../src/domain/stepFree.js';
 import { createStopCatalog } from '../../../src/domain/stopCatalog.js';
-import {
-  findCloseStops,
-  findTransfers,
-  L_STATION_IDS_BY_METRA_ID,
-} from '../../../src/domain/transfers.js';
+import { findCloseStops, findTransfers, STATION_PAIRS } from '../../../src/domain/transfers.js';
 import { buildStopList } from '../buildStopList.js';
 
 const MAX_PAIR_DISTANCE_METERS = 500;
@@ -28,16 +24,13 @@ beforeAll(async () => {
   catalog = createStopCatalog(buildStopList({ cta, metra }));
 });
 
-test.each(Object.entries(L_STATION_IDS_BY_METRA_ID))(
-  '%s is within 500 m of %j',
-  (metraStopId, stationIds) => {
-    const closeStopIds = findCloseStops(catalog, catalog.getStop(metraStopId))
-      .filter(({ distanceMeters }) => distanceMeters < MAX_PAIR_DISTANCE_METERS)
-      .map(({ stop }) => stop.id);
+test.each(STATION_PAIRS)('%s is within 500 m of %s', (stopId, pairedStopId) => {
+  const closeStopIds = findCloseStops(catalog, catalog.getStop(stopId))
+    .filter(({ distanceMeters }) => distanceMeters < MAX_PAIR_DISTANCE_METERS)
+    .map(({ stop }) => stop.id);
 
-    expect(closeStopIds).toEqual(expect.arrayContaining(stationIds));
-  },
-);
+  expect(closeStopIds).toContain(pairedStopId);
+});
 
 test('the alternatives to Western on the Brown Line are its neighbors', () => {
   const alternatives = findStepFreeAlternatives({
@@ -49,16 +42,15 @@ test('the alternatives to Western on the Brown Line are its neighbors', () => {
   expect(alternatives.map(({ name }) => name)).toEqual(['Rockwell', 'Damen']);
 });
 
-test('Lake on the Red Line has transfers to the Blue Line, the Loop and Metra Electric', () => {
-  const routes = findTransfers(catalog, catalog.getStop('cta:41660'));
+test.each([
+  ['Lake (Red)', 'cta:41660', ['Blue', 'Brn', 'Grn', 'Org', 'Pink', 'Pur', 'ME']],
+  ['Monroe (Red)', 'cta:41090', []],
+  ['Jackson (Red)', 'cta:40560', ['Blue', 'Brn', 'Org', 'Pink', 'Pur', 'ME']],
+  ['Library', 'cta:40850', ['Blue', 'Red', 'ME']],
+  ['Adams/Wabash', 'cta:40680', ['ME']],
+  ['LaSalle/Van Buren', 'cta:40160', ['RI']],
+])('the transfers at %s (%s) are %j', (_name, stopId, expectedRouteNames) => {
+  const routes = findTransfers(catalog, catalog.getStop(stopId));
 
-  expect(routes.map(({ shortName }) => shortName)).toEqual([
-    'Blue',
-    'Brn',
-    'Grn',
-    'Org',
-    'Pink',
-    'Pur',
-    'ME',
-  ]);
+  expect(routes.map(({ shortName }) => shortName)).toEqual(expectedRouteNames);
 });

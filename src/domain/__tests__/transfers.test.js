@@ -29,3 +29,29 @@ test('transfers list the paired line before the adjacent bus', () => {
     '77',
   ]);
 });
+
+describe('with a Brown Line station 100 m away', () => {
+  function findTransferNames(stop, brownStationId) {
+    const brownStation = createStop(brownStationId, 'Brown', 100, ['cta:Brn']);
+    const pairCatalog = createStopCatalog(createStopList({ stops: [stop, brownStation] }));
+    return findTransfers(pairCatalog, stop).map(({ shortName }) => shortName);
+  }
+
+  test('a station that is only close is no transfer', () => {
+    const monroe = createStop('cta:41090', 'Monroe', 0, ['cta:Red']);
+
+    expect(findTransferNames(monroe, 'cta:40680')).toEqual([]);
+  });
+
+  test('a paired station is a transfer', () => {
+    const jackson = createStop('cta:40560', 'Jackson', 0, ['cta:Red']);
+
+    expect(findTransferNames(jackson, 'cta:40850')).toEqual(['Brn']);
+  });
+
+  test('a bus stop transfers to any close station', () => {
+    const busStop = createStop('cta:1', 'State & Monroe', 0, ['cta:22']);
+
+    expect(findTransferNames(busStop, 'cta:40680')).toEqual(['Brn']);
+  });
+});
