@@ -169,3 +169,11 @@ test('an expired timetable loads, and shows in /health and feedStatuses', async 
   });
   expect((await api.getBoard('cta:1')).feedStatuses.cta.hasTimetable).toBe(false);
 });
+
+test("a window that starts after the timetable's end has no timetable", async () => {
+  const api = await startTestServer({ now: toInstant('12:00', '2027-12-30') });
+
+  const board = await api.getBoard('cta:1', { startTime: toIso('12:00', '2028-01-02') });
+
+  expect(board.feedStatuses.cta.hasTimetable).toBe(false);
+});

@@ -75,12 +75,12 @@ function findAgencyDepartures(snapshot, stopIds, from, now) {
 const sortDepartures = (entries) =>
   entries.sort((a, b) => a.time - b.time).map(({ departure }) => departure);
 
-function getFeedStatus(snapshot, now) {
+function getFeedStatus(snapshot, from, now) {
   const feedTime = snapshot?.feedTime ?? null;
   return {
     status: isFeedLive(feedTime, now) ? 'live' : 'unavailable',
     updatedAt: formatInstant(feedTime),
-    hasTimetable: isTimetableCurrent(snapshot?.timetable, now),
+    hasTimetable: isTimetableCurrent(snapshot?.timetable, from),
   };
 }
 
@@ -89,6 +89,7 @@ export function createDepartureService({ agencyFeeds, clock }) {
   /** Returns the body of GET /v1/departures. `startTime` is in epoch milliseconds. */
   function getDepartures({ stopIds, startTime }) {
     const now = clock.now();
+    const from = startTime ?? now;
     const unknownStopIds = stopIds.filter((stopId) => !agencyFeeds.has(getAgencyId(stopId)));
     const feedStatuses = {};
     let inWindow = [];
@@ -96,14 +97,14 @@ export function createDepartureService({ agencyFeeds, clock }) {
 
     for (const [agencyId, agencyFeed] of agencyFeeds) {
       const snapshot = agencyFeed.getSnapshot();
-      feedStatuses[agencyId] = getFeedStatus(snapshot, now);
+      feedStatuses[agencyId] = getFeedStatus(snapshot, from, now);
       const agencyStopIds = stopIds.filter((stopId) => getAgencyId(stopId) === agencyId);
       if (!snapshot || agencyStopIds.length === 0) continue;
 
       unknownStopIds.push(
         ...agencyStopIds.filter((stopId) => !snapshot.timetable.isPublicStop(stopId)),
       );
-      const found = findAgencyDepartures(snapshot, agencyStopIds, startTime ?? now, now);
+      const found = findAgencyDepartures(snapshot, agencyStopIds, from, now);
       inWindow = inWindow.concat(found.inWindow);
       afterWindow = afterWindow.concat(found.afterWindow);
     }
