@@ -12,6 +12,7 @@ import { createFakeLockScreen } from './lockScreen.js';
 import { createFakeNetwork } from './network.js';
 import { createFakeNotifications } from './notifications.js';
 import { createFakePush } from './push.js';
+import { createFakeScreenReader } from './screenReader.js';
 import { createFakeShareSheet } from './shareSheet.js';
 import { createFakeStorage } from './storage.js';
 import { createFakeTripTask } from './tripTask.js';
@@ -40,6 +41,7 @@ export function createFakeServices(entryServices) {
     network: createFakeNetwork(),
     notifications: createFakeNotifications(services),
     push: createFakePush(services),
+    screenReader: createFakeScreenReader(),
     shareSheet: createFakeShareSheet(services),
     storage: createFakeStorage(),
     tripTask: createFakeTripTask(services),

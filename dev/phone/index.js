@@ -7,6 +7,7 @@ import { createDisplay } from '../../src/services/display.js';
 import { createHaptics } from '../../src/services/haptics.js';
 import { createLinks } from '../../src/services/links.js';
 import { createMap } from '../../src/services/map.js';
+import { createScreenReader } from '../../src/services/screenReader.js';
 import PanelTheme from '../panel/PanelTheme.js';
 import { createPreview } from '../preview/createPreview.js';
 import PreviewLoader from '../preview/PreviewLoader.js';
@@ -25,6 +26,7 @@ const pendingPreview = createPreview({
     haptics: createHaptics(),
     links: createLinks(),
     map: createMap(bundledData),
+    screenReader: createScreenReader(),
   }),
 });
 

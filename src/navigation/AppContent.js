@@ -1,7 +1,10 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import FailureView from '../components/common/FailureView.js';
 import Toast from '../components/common/Toast.js';
 import { useDeviceMonitor } from '../hooks/useDeviceMonitor.js';
+import { useDeepLinks } from './deepLinks.js';
 import RootNavigator from './RootNavigator.js';
 
 const renderFailure = ({ resetErrorBoundary }) => (
@@ -10,11 +13,15 @@ const renderFailure = ({ resetErrorBoundary }) => (
 
 /** Everything that needs the store. Recovery from a render error restarts at the first screen. */
 const AppContent = () => {
+  const navigationRef = useNavigationContainerRef();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
   useDeviceMonitor();
+  // Outside the error boundary, so that a recovery does not reopen the link that launched the app.
+  useDeepLinks(navigationRef, isNavigationReady);
 
   return (
     <ErrorBoundary fallbackRender={renderFailure}>
-      <RootNavigator />
+      <RootNavigator navigationRef={navigationRef} onReady={() => setIsNavigationReady(true)} />
       <Toast />
     </ErrorBoundary>
   );

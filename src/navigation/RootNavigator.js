@@ -1,9 +1,4 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,9 +6,9 @@ import { VisibleRouteKeysContext } from '../hooks/useIsScreenVisible.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { screenViewed } from '../store/appSlice.js';
 import { selectSettings } from '../store/boards/settingsSlice.js';
-import { useDeepLinks } from './deepLinks.js';
 import MainTabs from './MainTabs.js';
-import { ROUTES } from './routes/index.js';
+import RouteLayout from './RouteLayout.js';
+import { findTopPageIndex, ROUTES } from './routes/index.js';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,22 +19,19 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
-const SHEET_NAMES = new Set(ROUTES.filter((route) => route.isSheet).map((route) => route.name));
+const renderRouteLayout = ({ children }) => <RouteLayout>{children}</RouteLayout>;
 
 function getVisibleRouteKeys({ routes }) {
-  const pageIndex = routes.findLastIndex((route) => !SHEET_NAMES.has(route.name));
   return routes
-    .slice(pageIndex)
+    .slice(findTopPageIndex(routes))
     .flatMap(({ key, state }) => (state ? [key, state.routes[state.index].key] : [key]));
 }
 
-const RootNavigator = () => {
+const RootNavigator = ({ navigationRef, onReady }) => {
   const { colors, isDark } = useTheme();
   const dispatch = useDispatch();
-  const navigationRef = useNavigationContainerRef();
   const hasOnboarded = useSelector((state) => selectSettings(state).hasOnboarded);
   const [visibleRouteKeys, setVisibleRouteKeys] = useState([]);
-  useDeepLinks(navigationRef, visibleRouteKeys.length > 0);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -53,17 +45,23 @@ const RootNavigator = () => {
     dispatch(screenViewed(navigationRef.getCurrentRoute().name));
   }
 
+  function handleReady() {
+    handleStateChange();
+    onReady();
+  }
+
   return (
     <VisibleRouteKeysContext value={visibleRouteKeys}>
       <NavigationContainer
         ref={navigationRef}
         theme={navigationTheme}
-        onReady={handleStateChange}
+        onReady={handleReady}
         onStateChange={handleStateChange}
       >
         <Stack.Navigator
           initialRouteName={hasOnboarded ? 'Tabs' : 'Onboarding'}
           screenOptions={{ headerShown: false }}
+          screenLayout={renderRouteLayout}
         >
           <Stack.Screen name="Tabs" component={MainTabs} />
           {ROUTES.map(({ name, getComponent, isSheet, options }) => (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AppText from '../components/common/AppText.js';
 import Icon from '../components/common/Icon.js';
 import Touchable from '../components/common/Touchable.js';
@@ -8,6 +8,12 @@ import { createUseStyles } from '../hooks/useTheme.js';
 
 // Five labels must share 320 points.
 const MAX_LABEL_SCALE = 1.1;
+
+// iOS has no trait for "tab" or "tablist". VoiceOver announces the items of a "tabbar" as tabs.
+const TAB_LIST_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const styles = useStyles();
@@ -21,7 +27,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
     <View style={styles.container}>
       <TripBar />
       <View
-        role="tablist"
+        {...TAB_LIST_PROPS}
         style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}
       >
         {state.routes.map((route, index) => {

@@ -1,8 +1,8 @@
-import { getActionFromState, getStateFromPath } from '@react-navigation/native';
+import { getActionFromState, getStateFromPath, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { LINK_PREFIX } from '../config/constants.js';
 import { useServices } from '../hooks/useServices.js';
-import { ROUTES } from './routes/index.js';
+import { findTopPageIndex, ROUTES } from './routes/index.js';
 
 const LINK_CONFIG = {
   screens: {
@@ -18,10 +18,20 @@ function getLinkAction(url) {
   const [path] = url.slice(LINK_PREFIX.length).split(/[?#]/);
   try {
     const state = getStateFromPath(path, LINK_CONFIG);
-    return state && getActionFromState(state, LINK_CONFIG);
+    if (!state) return undefined;
+    const action = getActionFromState(state, LINK_CONFIG);
+    // A screen without params, such as Follow Trip, is returned to instead of opened a second time.
+    return { ...action, payload: { ...action.payload, pop: !state.routes[0].params } };
   } catch {
     return undefined; // Invalid percent-encoding.
   }
+}
+
+/** iOS would present a page that opens above a sheet as a second modal. */
+function closeSheets(navigationRef) {
+  const { routes } = navigationRef.getRootState();
+  const sheetCount = routes.length - 1 - findTopPageIndex(routes);
+  if (sheetCount > 0) navigationRef.dispatch(StackActions.pop(sheetCount));
 }
 
 /** Opens links and tapped notifications over the current screen, those that launched the app too. */
@@ -32,7 +42,9 @@ export function useDeepLinks(navigationRef, isReady) {
     if (!isReady) return undefined;
     function openLink(url) {
       const action = getLinkAction(url);
-      if (action) navigationRef.dispatch(action);
+      if (!action || !navigationRef.isReady()) return;
+      closeSheets(navigationRef);
+      navigationRef.dispatch(action);
     }
     const unsubscribers = [links.subscribe(openLink), notifications.subscribeToLinks(openLink)];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

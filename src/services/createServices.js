@@ -17,6 +17,7 @@ import { createMap } from './map.js';
 import { createNetwork } from './network.js';
 import { createNotifications } from './notifications.js';
 import { createPush } from './push.js';
+import { createScreenReader } from './screenReader.js';
 import { createSecureStorage } from './secureStorage.js';
 import { createShareSheet } from './shareSheet.js';
 import { createStoreClient } from './storeClient.js';
@@ -50,6 +51,7 @@ export function createServices({ apiUrl }) {
     network: createNetwork(),
     notifications,
     push: createPush(),
+    screenReader: createScreenReader(),
     secureStorage,
     shareSheet: createShareSheet(),
     storage: AsyncStorage,

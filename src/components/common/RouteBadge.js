@@ -1,18 +1,22 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme.js';
 import { getSpokenRouteName } from '../../domain/routeNames.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { getReadableTextColor } from '../../utils/color.js';
 import AppText from './AppText.js';
+import { IsInsideControlContext } from './Touchable.js';
 
 /** The shape tells the mode: a rounded slate box for a bus, a pill for the L, a square box for Metra. */
 const RouteBadge = ({ route, isSmall, style }) => {
   const { colors } = useTheme();
+  // TalkBack would focus an accessible view inside a control as a second item.
+  const isInsideControl = useContext(IsInsideControlContext);
   const backgroundColor = route.mode === 'bus' ? colors.busBadge : route.color;
 
   return (
     <View
-      accessible
+      accessible={!isInsideControl}
       role="img"
       aria-label={getSpokenRouteName(route)}
       style={[

@@ -4,9 +4,9 @@ import { SPACING } from '../../config/theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
-const SheetHeader = ({ title, onClose }) => (
+const SheetHeader = ({ title, titleRef, onClose }) => (
   <View style={styles.header}>
-    <AppText isHeading variant="sheetTitle" style={styles.title}>
+    <AppText ref={titleRef} isHeading variant="sheetTitle" style={styles.title}>
       {title}
     </AppText>
     <IconButton icon={X} variant="muted" label="Close" onPress={onClose} />

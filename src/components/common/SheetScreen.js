@@ -1,6 +1,8 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import { useContentStyle } from './Screen.js';
 import Sheet from './Sheet.js';
@@ -14,8 +16,18 @@ const SheetScreen = ({ title, snapPoints, children }) => {
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const navigation = useNavigation();
+  const { screenReader } = useServices();
+  const titleRef = useRef(null);
+  const hasOpened = useRef(false);
   const closeSheet = () => navigation.isFocused() && navigation.goBack();
-  const header = <SheetHeader title={title} onClose={closeSheet} />;
+  const header = <SheetHeader title={title} titleRef={titleRef} onClose={closeSheet} />;
+
+  // The sheet is still off screen when the system picks the first item to focus.
+  function focusTitleOnce(snapIndex) {
+    if (snapIndex < 0 || hasOpened.current) return;
+    hasOpened.current = true;
+    screenReader.moveFocus(titleRef.current);
+  }
 
   return (
     <View
@@ -31,7 +43,12 @@ const SheetScreen = ({ title, snapPoints, children }) => {
         onPress={closeSheet}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      <Sheet snapPoints={snapPoints} enablePanDownToClose onClose={closeSheet}>
+      <Sheet
+        snapPoints={snapPoints}
+        enablePanDownToClose
+        onChange={focusTitleOnce}
+        onClose={closeSheet}
+      >
         {snapPoints ? (
           <>
             {header}

@@ -19,3 +19,9 @@ export const ROUTES = [
   ...premiumRoutes,
   ...alarmRoutes,
 ];
+
+const SHEET_NAMES = new Set(ROUTES.filter(({ isSheet }) => isSheet).map(({ name }) => name));
+
+/** Returns the index of the topmost route of a stack that is not a sheet. */
+export const findTopPageIndex = (routes) =>
+  routes.findLastIndex(({ name }) => !SHEET_NAMES.has(name));
