@@ -23,7 +23,7 @@ beforeAll(async () => {
   const cta = await importFeed('cta', 'full-size-partly-synthetic.zip');
   const metra = await importFeed('metra', 'schedule-2026-12.zip');
   catalog = createStopCatalog(buildStopList({ cta, metra }));
-  searchIndex = sortSearchIndex(createSearchIndex(catalog), STATE_AND_MADISON);
+  searchIndex = sortSearchIndex(await createSearchIndex(catalog, () => {}), STATE_AND_MADISON);
 });
 
 const findStops = (point, board) =>

@@ -49,11 +49,16 @@ export function createStopCatalog({ routes, stopRows }) {
     return matches.sort((a, b) => a.distanceMeters - b.distanceMeters);
   }
 
+  const getStopRange = (startIndex, endIndex) =>
+    stopRows.slice(startIndex, endIndex).map((_row, offset) => getStopAt(startIndex + offset));
+
   return {
     routes,
     stations,
     findStopsWithin,
-    getAllStops: () => stopRows.map((_row, rowIndex) => getStopAt(rowIndex)),
+    getStopRange,
+    stopCount: stopRows.length,
+    getAllStops: () => getStopRange(0, stopRows.length),
     /** Returns undefined for a stop that is not in the list. */
     getStop: (stopId) =>
       rowIndexesById.has(stopId) ? getStopAt(rowIndexesById.get(stopId)) : undefined,

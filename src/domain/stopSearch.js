@@ -1,5 +1,7 @@
 import { getDistanceMeters } from '../utils/geometry.js';
 
+const INDEX_BATCH_SIZE = 1000;
+
 const MAX_RESULT_COUNT = 40;
 
 /** Lower than MAX_RESULT_COUNT, so that a long route leaves room for the stop with its number. */
@@ -47,24 +49,34 @@ function getRouteWords(route) {
 /** The id without its agency: the number on a bus sign, or a Metra code such as "otc". */
 const getStopCode = (stop) => stop.id.slice(stop.id.indexOf(':') + 1).toLowerCase();
 
-/** Returns the searchable text of every stop. It takes too long to repeat at a keystroke. */
-export function createSearchIndex(catalog) {
-  const wordsByRouteId = new Map(catalog.routes.map((route) => [route.id, getRouteWords(route)]));
+function createIndexEntry(stop, wordsByRouteId) {
+  const nameText = joinWords(splitWords(stop.name));
+  const routeText = joinWords(stop.routeIds.map((routeId) => wordsByRouteId.get(routeId)));
+  const code = stop.mode === 'rail' ? null : getStopCode(stop);
+  const keyText = nameText + routeText;
+  return {
+    stop,
+    code,
+    nameText,
+    routeText,
+    keyText,
+    allText: keyText + (stop.direction?.toLowerCase() ?? ''),
+  };
+}
 
-  return catalog.getAllStops().map((stop) => {
-    const nameText = joinWords(splitWords(stop.name));
-    const routeText = joinWords(stop.routeIds.map((routeId) => wordsByRouteId.get(routeId)));
-    const code = stop.mode === 'rail' ? null : getStopCode(stop);
-    const keyText = nameText + routeText;
-    return {
-      stop,
-      code,
-      nameText,
-      routeText,
-      keyText,
-      allText: keyText + (stop.direction?.toLowerCase() ?? ''),
-    };
-  });
+/**
+ * Resolves to the searchable text of every stop. All stops at once would block several frames, so it
+ * awaits yieldToEventLoop() after each batch.
+ */
+export async function createSearchIndex(catalog, yieldToEventLoop) {
+  const wordsByRouteId = new Map(catalog.routes.map((route) => [route.id, getRouteWords(route)]));
+  const index = [];
+  while (index.length < catalog.stopCount) {
+    const stops = catalog.getStopRange(index.length, index.length + INDEX_BATCH_SIZE);
+    index.push(...stops.map((stop) => createIndexEntry(stop, wordsByRouteId)));
+    await yieldToEventLoop();
+  }
+  return index;
 }
 
 /** Returns the index ordered by distance from `point`, which searchStops then preserves. */

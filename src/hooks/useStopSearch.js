@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { findSuggestedStops, isInRegion } from '../domain/nearbySet.js';
 import { createSearchIndex, searchStops, sortSearchIndex } from '../domain/stopSearch.js';
 import { useFavorites } from './useFavorites.js';
@@ -9,11 +9,14 @@ import { useStopCatalog } from './useStopCatalog.js';
 /** State and Madison, which orders the results for a rider with no position in the region. */
 const DOWNTOWN = { lat: 41.882, lon: -87.6278 };
 
-const getSearchIndex = weakMapMemoize(createSearchIndex);
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+const loadSearchIndex = weakMapMemoize((catalog) => createSearchIndex(catalog, yieldToEventLoop));
 
 /**
- * Returns { stops, isSuggested, point }: the matches of `query`, or for a blank one the rider's
- * favorites and the closest stops. `point` is the rider's position in the region, or null.
+ * Returns { stops, isSuggested, point }: the matches of `query`, or the rider's favorites and the
+ * closest stops while it is blank or the index is loading. `point` is the rider's position in the
+ * region, or null.
  */
 export function useStopSearch(query) {
   const catalog = useStopCatalog();
@@ -22,14 +25,12 @@ export function useStopSearch(query) {
   // Fixed at the first render, so that results keep their order while the rider moves.
   const [point] = useState(anchor && isInRegion(anchor) ? anchor : null);
   const center = point ?? DOWNTOWN;
-  const isSuggested = query.trim() === '';
+  const [index, setIndex] = useState(null);
+  const isSuggested = index === null || query.trim() === '';
 
-  // The index is built in a second render, so that the screen opens first.
-  const hasOpened = useDeferredValue(true, false);
-  const index = useMemo(
-    () => (hasOpened ? sortSearchIndex(getSearchIndex(catalog), center) : []),
-    [catalog, center, hasOpened],
-  );
+  useEffect(() => {
+    loadSearchIndex(catalog).then((entries) => setIndex(sortSearchIndex(entries, center)));
+  }, [catalog, center]);
 
   const stops = useMemo(() => {
     if (!isSuggested) return searchStops(index, query);

@@ -14,7 +14,7 @@ import StartingPointOptions from '../components/search/StartingPointOptions.js';
 import StopResultRow from '../components/search/StopResultRow.js';
 import { RADII, SPACING } from '../config/theme.js';
 import { useStopSearch } from '../hooks/useStopSearch.js';
-import { createUseStyles } from '../hooks/useTheme.js';
+import { createUseStyles, useTheme } from '../hooks/useTheme.js';
 import { manualPointChosen } from '../store/boards/locationSlice.js';
 
 const TITLES = { stop: 'Search', point: 'Starting point', alarm: 'Alarm for which stop?' };
@@ -25,6 +25,7 @@ const MAX_QUERY_LENGTH = 80;
 const SearchScreen = ({ navigation, route: { params } }) => {
   const { purpose } = params;
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const dispatch = useDispatch();
   const contentStyle = useContentStyle();
   const [query, setQuery] = useState('');
@@ -57,7 +58,7 @@ const SearchScreen = ({ navigation, route: { params } }) => {
       <TextField
         label="Stop name, route or stop number"
         isLabelHidden
-        placeholder="Stop, route or number"
+        placeholder={isLargeText ? 'Stop or route' : 'Stop, route or number'}
         icon={Search}
         autoFocus
         autoCorrect={false}

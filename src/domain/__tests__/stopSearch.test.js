@@ -15,10 +15,12 @@ const stops = [
   createStop('metra:OHARE', "O'Hare Transfer", 8000, ['metra:UP-N']),
   createStop('metra:CUS', 'Union Station', -7000, ['metra:UP-N']),
 ];
-const index = sortSearchIndex(
-  createSearchIndex(createStopCatalog(createStopList({ stops }))),
-  RIDER_POINT,
-);
+let index;
+
+beforeAll(async () => {
+  const catalog = createStopCatalog(createStopList({ stops }));
+  index = sortSearchIndex(await createSearchIndex(catalog, () => {}), RIDER_POINT);
+});
 
 const findNames = (query) => searchStops(index, query).map(({ name }) => name);
 
@@ -58,6 +60,21 @@ test.each(['22', 'route 22', '#22 bus'])(
 
 test('a half-typed "and" keeps the results of the first word', () => {
   expect(findNames('clark an')).toEqual(expect.arrayContaining(findNames('clark')));
+});
+
+test('an index of several batches has each stop once, and yields after each batch', async () => {
+  const manyStops = Array.from({ length: 2500 }, (_, number) =>
+    createStop(`cta:${number}`, `Stop ${number}`, number, ['cta:22']),
+  );
+  const yieldToEventLoop = jest.fn();
+
+  const entries = await createSearchIndex(
+    createStopCatalog(createStopList({ stops: manyStops })),
+    yieldToEventLoop,
+  );
+
+  expect(entries.map(({ stop }) => stop.id)).toEqual(manyStops.map(({ id }) => id));
+  expect(yieldToEventLoop).toHaveBeenCalledTimes(3);
 });
 
 test.each(['', '   ', '&/.*(', 'zzz', '🚌'])('"%s" finds nothing', (query) => {
