@@ -99,7 +99,7 @@ export async function startDevServer({
       logger,
       storeVerifiers: createFakeStoreVerifiers({ clock }),
       middleware: [
-        cors(),
+        cors({ exposedHeaders: 'X-Uncompressed-Length' }),
         createControlRoutes({ clock, scenario, pollFeeds: () => server.pollFeeds() }),
         createStandInRoutes({ clock, scenario }),
       ],

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures.js';
 
 const MINUTE_MS = 60_000;
+const SLOW_BYTES_PER_SECOND = 1500;
 
 const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
@@ -158,4 +159,28 @@ test('offline schedule', async ({ app, page, scenario, captureScreen }) => {
   await scenario.advanceTime(5 * MINUTE_MS);
   await expect(page.getByText('L times are from your offline schedule.')).toBeVisible();
   await captureScreen('nearby-offline-schedule');
+
+  await page
+    .getByRole('button', { name: /^Red Line to Howard/ })
+    .first()
+    .click();
+  await captureScreen('nearby-offline-schedule-tap');
+});
+
+test('offline schedule while it downloads', async ({ app, page, captureScreen }) => {
+  await app.open({ isPremium: true });
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: /Offline L schedule/ }).click();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: SLOW_BYTES_PER_SECOND,
+    uploadThroughput: -1,
+  });
+
+  await tapButton(page, 'Download');
+  await expect(page.getByText(/^Downloading… .+ of /)).toBeVisible();
+  await captureScreen('offline-schedule-downloading');
 });

@@ -52,6 +52,14 @@ test('the schedule needs a recovery code', async () => {
   await api.client.get('/v1/offline-schedule').expect(401);
 });
 
+test('a header gives the size of the schedule before compression', async () => {
+  const api = await startAsSubscriber();
+
+  const { headers, text } = await api.download().expect(200);
+
+  expect(headers['x-uncompressed-length']).toBe(String(Buffer.byteLength(text)));
+});
+
 test('a day pattern has the L departures by station and headsign, in time order', async () => {
   const api = await startAsSubscriber();
 

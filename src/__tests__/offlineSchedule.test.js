@@ -42,10 +42,19 @@ test('a free rider is sent to Premium', async () => {
   expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();
 });
 
-test('a running download shows its progress', async () => {
-  await downloadSchedule(() => new Promise(() => {}));
+test('a running download shows the received share of the uncompressed size', async () => {
+  const { services } = await downloadSchedule();
+  const headers = { 'X-Uncompressed-Length': '800000' };
+  const event = { target: { getResponseHeader: (name) => headers[name] } };
+  services.api.defaults.adapter = ({ onDownloadProgress }) =>
+    new Promise(() => onDownloadProgress({ loaded: 200_000, event }));
 
-  expect(screen.getByRole('progressbar', { name: 'Downloading' })).toBeOnTheScreen();
+  await pressControl('button', 'Update');
+
+  expect(screen.getByRole('progressbar', { name: 'Downloading' })).toHaveAccessibilityValue({
+    now: 25,
+  });
+  expect(screen.getByText('Downloading… 200 kB of 800 kB')).toBeOnTheScreen();
 });
 
 test('a finished download shows its size and last date, and stores its version', async () => {
@@ -109,6 +118,22 @@ test('an expired schedule says so and shows no times', async () => {
 
   expect(screen.getByText('Your offline schedule has expired')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/to Howard/)).toBeNull();
+});
+
+test('the Metra board does not mention an expired L schedule', async () => {
+  await restartOffline(await downloadSchedule(), 2 * DAY_MS);
+
+  await pressControl('tab', 'Metra');
+
+  expect(screen.getByText('You’re offline. Times need a connection.')).toBeOnTheScreen();
+});
+
+test('a tap on a time of the schedule says why it cannot be followed', async () => {
+  await restartOffline(await downloadSchedule());
+
+  await pressControl('button', SCHEDULED_LABEL);
+
+  expect(screen.getByText(/Following a ride needs a connection/)).toBeOnTheScreen();
 });
 
 test('a lapse keeps the file and stops using it', async () => {

@@ -9,6 +9,7 @@ import { refreshDepartures, selectEntriesByStopId } from '../store/boards/depart
 import { useNow } from './useNow.js';
 import { useOfflineSchedule } from './useOfflineSchedule.js';
 import { usePolling } from './usePolling.js';
+import { useStopCatalog } from './useStopCatalog.js';
 
 function getProblem({ isOnline, error, entries }) {
   if (!isOnline) return 'offline';
@@ -44,6 +45,7 @@ function useFetchedEntries(stopIds, startTime) {
  */
 export function useDepartures(requestedStopIds, { startTime } = {}) {
   const now = useNow();
+  const catalog = useStopCatalog();
   const isOnline = useSelector(selectIsOnline);
   const stopIdsKey = [...new Set(requestedStopIds)].sort().join(',');
   const stopIds = useMemo(() => (stopIdsKey ? stopIdsKey.split(',') : []), [stopIdsKey]);
@@ -52,7 +54,8 @@ export function useDepartures(requestedStopIds, { startTime } = {}) {
   const entries = stopIds.map((stopId) => fetchedEntries[stopId]).filter(Boolean);
   const problem = stopIds.length > 0 ? getProblem({ isOnline, error, entries }) : null;
   const isUnreachable = problem !== null && problem !== 'liveUnavailable';
-  const schedule = useOfflineSchedule(isUnreachable);
+  const hasLStation = stopIds.some((stopId) => catalog.getStop(stopId)?.mode === 'rail');
+  const schedule = useOfflineSchedule(isUnreachable && hasLStation);
 
   const entriesByStopId = useMemo(() => {
     function getEntry(stopId) {

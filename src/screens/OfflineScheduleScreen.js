@@ -17,6 +17,7 @@ import Notice from '../components/common/Notice.js';
 import Screen from '../components/common/Screen.js';
 import DownloadProgress from '../components/settings/DownloadProgress.js';
 import { isScheduleExpired } from '../domain/offlineSchedule.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useIsPremium } from '../hooks/useIsPremium.js';
 import { useNow } from '../hooks/useNow.js';
 import { usePremiumGate } from '../hooks/usePremiumGate.js';
@@ -78,6 +79,7 @@ const OfflineScheduleScreen = () => {
   const isPremium = useIsPremium();
   const requirePremium = usePremiumGate();
   const { summary, progress, failure } = useSelector(selectOfflineSchedule);
+  useAnnouncement(FAILURE_NOTICES[failure]?.title);
 
   return (
     <Screen title="Offline L schedule">

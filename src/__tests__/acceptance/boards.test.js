@@ -99,7 +99,7 @@ test('acceptance check 10: in airplane mode an L station shows the offline sched
   expect(
     screen
       .getAllByLabelText(/^Red Line to Howard, \d+ minutes/)
-      .map((chip) => chip.props['aria-label']),
+      .map((chip) => chip.props.accessibilityLabel),
   ).toEqual([
     'Red Line to Howard, 5 minutes, scheduled, comfortable',
     'Red Line to Howard, 15 minutes, scheduled, comfortable',

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { getSpokenTime } from '../../domain/departureText.js';
 import { useHolidayTripIds } from '../../hooks/useHolidayVehicles.js';
+import { useOpenDeparture } from '../../hooks/useOpenDeparture.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import TimeChip from './TimeChip.js';
 
-/** A row's TimeChip, which opens the Alighting picker. A time from the offline schedule has no trip to open. */
+/** A row's TimeChip, which opens the Alighting picker. */
 const DepartureChip = ({ time, route, showsClock }) => {
-  const navigation = useNavigation();
+  const openDeparture = useOpenDeparture();
   const { isLargeText } = useTheme();
   const { departure } = time;
   const isHoliday = useHolidayTripIds().has(departure.tripId);
@@ -19,9 +19,7 @@ const DepartureChip = ({ time, route, showsClock }) => {
       showsClock={showsClock}
       isWide={isLargeText}
       isHoliday={isHoliday}
-      onPress={
-        departure.tripId ? () => navigation.navigate('AlightingPicker', { departure }) : undefined
-      }
+      onPress={() => openDeparture(departure)}
     />
   );
 };

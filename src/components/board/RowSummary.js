@@ -1,15 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { SPACING, TONES, TOUCH_TARGET } from '../../config/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, TONES } from '../../config/theme.js';
 import { getRowNotes } from '../../domain/departureText.js';
 import { getSpokenRouteName } from '../../domain/routeNames.js';
 import { useRouteDisruptions } from '../../hooks/useAlerts.js';
+import { useOpenDeparture } from '../../hooks/useOpenDeparture.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { ALERT_EFFECTS } from '../alerts/alertEffects.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import RouteBadge from '../common/RouteBadge.js';
+import Touchable from '../common/Touchable.js';
 import RowNotes from './RowNotes.js';
 
 /** With less room than this, a headsign would break inside a word, so the chips wrap below it. */
@@ -20,7 +21,7 @@ const MIN_WIDTH = 140;
  * shortcut to the chip of the row's leading time.
  */
 const RowSummary = ({ row, board, route }) => {
-  const navigation = useNavigation();
+  const openDeparture = useOpenDeparture();
   const { departure } = row.leadTime ?? row.times[0];
   const { fontScale, isLargeText } = useTheme();
   const disruption = ALERT_EFFECTS[useRouteDisruptions().get(route.id)];
@@ -36,16 +37,12 @@ const RowSummary = ({ row, board, route }) => {
     .join(', ');
 
   return (
-    <Pressable
+    <Touchable
       role="group"
-      aria-label={label}
+      label={label}
       tabIndex={-1}
-      onPress={() => departure.tripId && navigation.navigate('AlightingPicker', { departure })}
-      style={({ pressed }) => [
-        styles.target,
-        !isLargeText && { flexGrow: 1, flexBasis: MIN_WIDTH * fontScale },
-        pressed && styles.pressed,
-      ]}
+      onPress={() => openDeparture(departure)}
+      style={[styles.target, !isLargeText && { flexGrow: 1, flexBasis: MIN_WIDTH * fontScale }]}
     >
       <View style={styles.summary}>
         <RouteBadge route={route} />
@@ -63,13 +60,12 @@ const RowSummary = ({ row, board, route }) => {
         </View>
       </View>
       {isLargeText && <RowNotes notes={notes} />}
-    </Pressable>
+    </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: TOUCH_TARGET },
-  pressed: { opacity: 0.6 },
+  target: { justifyContent: 'center' },
   fill: { flex: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xxs },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -4,15 +4,10 @@ import { createUseStyles } from '../../hooks/useTheme.js';
 import { formatBytes } from '../../utils/formatBytes.js';
 import AppText from '../common/AppText.js';
 
-/** A compressed response has no total. Its bar approaches the end, and is half full at this size. */
-const HALFWAY_BYTES = 400_000;
-
+/** totalBytes is null until the response begins. */
 const DownloadProgress = ({ progress: { receivedBytes, totalBytes } }) => {
   const styles = useStyles();
-  const percent = Math.min(
-    100,
-    Math.round((100 * receivedBytes) / (totalBytes || receivedBytes + HALFWAY_BYTES)),
-  );
+  const percent = totalBytes ? Math.min(100, Math.round((100 * receivedBytes) / totalBytes)) : 0;
 
   return (
     <View
@@ -21,14 +16,16 @@ const DownloadProgress = ({ progress: { receivedBytes, totalBytes } }) => {
       aria-label="Downloading"
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={totalBytes ? percent : undefined}
+      aria-valuenow={percent}
       style={styles.progress}
     >
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${percent}%` }]} />
       </View>
       <AppText variant="secondary" color="secondaryText">
-        {receivedBytes > 0 ? `Downloading… ${formatBytes(receivedBytes)}` : 'Downloading…'}
+        {totalBytes
+          ? `Downloading… ${formatBytes(receivedBytes)} of ${formatBytes(totalBytes)}`
+          : 'Downloading…'}
       </AppText>
     </View>
   );

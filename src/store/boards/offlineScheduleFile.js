@@ -47,6 +47,12 @@ function getDownloadFailure({ kind, status }) {
   return status === 401 || status === 403 ? 'premium' : 'server';
 }
 
+/** `loaded` counts uncompressed bytes, and event.target is the XMLHttpRequest. */
+function getProgress({ loaded, event }) {
+  const totalBytes = Number(event.target.getResponseHeader('X-Uncompressed-Length'));
+  return { receivedBytes: loaded, totalBytes: totalBytes || null };
+}
+
 const saveSchedule = (schedule) => async (dispatch, _getState, services) => {
   try {
     const sizeBytes = await services.files.replaceText(FILE_NAME, JSON.stringify(schedule));
@@ -64,9 +70,8 @@ export const downloadOfflineSchedule = () => async (dispatch, getState) => {
   const isDownloading = () => selectOfflineSchedule(getState()).progress !== null;
   if (isDownloading()) return;
   // Axios throttles progress events, so the last one can follow the response.
-  const handleProgress = ({ loaded, total }) =>
-    isDownloading() &&
-    dispatch(downloadProgressed({ receivedBytes: loaded, totalBytes: total ?? null }));
+  const handleProgress = (progressEvent) =>
+    isDownloading() && dispatch(downloadProgressed(getProgress(progressEvent)));
 
   dispatch(downloadProgressed({ receivedBytes: 0, totalBytes: null }));
   try {
