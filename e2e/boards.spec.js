@@ -72,7 +72,7 @@ test('the board survives a server outage and a restart, then recovers by itself'
   await scenario.updateSettings({ apiMode: 'server' });
   await scenario.advanceTime(2 * MINUTE_MS);
 
-  await expect(page.getByText(/^Updated 8:17/)).toBeVisible();
+  await expect(page.getByText(/^Live as of 8:17/)).toBeVisible();
   await expect(getTimes(page, /out of date/)).toHaveCount(0);
 });
 
@@ -106,7 +106,7 @@ test('a subscriber reads L times after a cold start in airplane mode', async ({
 
   await expect(
     getBoard(page)
-      .getByRole('img', { name: /^Red Line to Howard, \d+ minutes, scheduled/ })
+      .getByRole('button', { name: /^Red Line to Howard, \d+ minutes, scheduled/ })
       .first(),
   ).toBeVisible();
 });

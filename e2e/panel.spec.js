@@ -19,11 +19,11 @@ test('the panel moves the rider', async ({ page, phone }) => {
 });
 
 test('a clock jump reaches the board at once', async ({ page, phone }) => {
-  await expect(phone.getByText(/Updated 8:12/)).toBeVisible();
+  await expect(phone.getByText(/Live as of 8:12/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Advance the clock by 5 min' }).click();
 
-  await expect(phone.getByText(/Updated 8:17/)).toBeVisible({ timeout: 10_000 });
+  await expect(phone.getByText(/Live as of 8:17/)).toBeVisible({ timeout: 10_000 });
 });
 
 test('an injected detour shows on the board until it is removed', async ({ page, phone }) => {

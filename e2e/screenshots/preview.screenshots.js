@@ -11,7 +11,7 @@ const capturePage = (page, name) => page.screenshot({ path: `screenshots/panel-$
 
 test('each tab of the scenario panel', async ({ app, page, devServer }) => {
   const phone = await openDesktopPreview(app, devServer);
-  await expect(phone.getByText(/^Updated/).first()).toBeVisible();
+  await expect(phone.getByText(/^Live as of/).first()).toBeVisible();
 
   for (const name of ['Rider', 'Service', 'Network', 'Premium', 'Phone']) {
     await choose(page, name);

@@ -147,6 +147,15 @@ describe('states', () => {
     expect(getBoardLabels()).toContain('Red Line to Howard, 9 minutes, out of date, comfortable');
   });
 
+  test.each([
+    ['live', /^Live as of 8:12/],
+    ['unavailable', /^Updated 8:12/],
+  ])('with the feed %s, the header matches %s', async (status, expectedText) => {
+    await renderBoard({ bodyFields: createFeedStatuses({ status, hasTimetable: true }) });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('a cold start paints the saved board before any fix or response', async () => {
     const app = await renderBoard();
 

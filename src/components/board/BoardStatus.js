@@ -8,12 +8,14 @@ import { createUseStyles } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 
-function getUpdateText({ updatedAt, isStale, isUnreachable }, now) {
+function getUpdateText({ updatedAt, isStale, isUnreachable, problem }, now) {
   if (!updatedAt) return null;
-  return `${isStale || isUnreachable ? 'Last updated' : 'Updated'} ${formatUpdateTime(updatedAt, now)}`;
+  const time = formatUpdateTime(updatedAt, now);
+  if (isStale || isUnreachable) return `Last updated ${time}`;
+  return problem ? `Updated ${time}` : `Live as of ${time}`;
 }
 
-/** "Updated 8:12 · near Clark & Belmont", after a green dot while the times are live. */
+/** "Live as of 8:12 · near Clark & Belmont", after a green dot while the times are live. */
 const BoardStatus = ({ connection, placeText }) => {
   const styles = useStyles();
   const updateText = getUpdateText(connection, useNow());
