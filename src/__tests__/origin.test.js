@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MINUTE_MS, SECOND_MS } from '../config/constants.js';
 import { manualPointChosen } from '../store/boards/locationSlice.js';
 import { selectSettings } from '../store/boards/settingsSlice.js';
@@ -34,6 +36,47 @@ describe('onboarding', () => {
     expect(getStopNames()).toHaveLength(4);
   });
 
+  async function swipePage(direction) {
+    act(() => fireGestureHandler(getByGestureTestId(`swipe-${direction}`)));
+    await flushEffects();
+  }
+
+  test.each([
+    [['left'], 2],
+    [['left', 'right'], 1],
+    [['right'], 1],
+    [['left', 'left', 'left'], 3],
+  ])('the swipes %j end on page %d', async (directions, pageNumber) => {
+    await renderFirstLaunch('granted');
+
+    for (const direction of directions) await swipePage(direction);
+
+    expect(screen.getByLabelText(`Page ${pageNumber} of 3`)).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'android') {
+    const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    test('the back button returns to the previous page', async () => {
+      await renderFirstLaunch('granted');
+      await pressControl('button', 'Skip');
+
+      pressBackButton();
+
+      expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+    });
+
+    test('after a denial, the back button returns to the location page', async () => {
+      await renderFirstLaunch('denied');
+      await pressControl('button', 'Skip');
+      await pressControl('button', 'Continue');
+
+      pressBackButton();
+
+      expect(screen.getByLabelText('Page 3 of 3')).toBeOnTheScreen();
+    });
+  }
+
   test('Skip still passes the telemetry disclosure, which can turn it off', async () => {
     const { store } = await renderFirstLaunch('granted');
 
@@ -52,7 +95,7 @@ describe('onboarding', () => {
     await searchFor('fullerton');
     await pressControl('button', /^Fullerton/);
 
-    expect(screen.getByText('Updated 8:12 · from Fullerton')).toBeOnTheScreen();
+    expect(screen.getByText('Live as of 8:12 · from Fullerton')).toBeOnTheScreen();
     expect(getBoardLabels()).toEqual(['Fullerton, L station, Step-free, You’re here']);
   });
 

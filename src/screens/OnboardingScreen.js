@@ -43,8 +43,12 @@ const PAGES = [
 
 const LAST_PAGE_INDEX = PAGES.length - 1;
 
-const createSwipe = (direction, onSwipe) =>
-  Gesture.Fling().direction(direction).runOnJS(true).onStart(onSwipe);
+const createSwipe = (directionName, onSwipe) =>
+  Gesture.Fling()
+    .direction(Directions[directionName])
+    .withTestId(`swipe-${directionName.toLowerCase()}`)
+    .runOnJS(true)
+    .onStart(onSwipe);
 
 /** The tutorial and the location request. With params.isReplay it asks for nothing and returns. */
 const OnboardingScreen = ({ navigation, route: { params } }) => {
@@ -91,8 +95,8 @@ const OnboardingScreen = ({ navigation, route: { params } }) => {
   }
 
   const swipes = Gesture.Race(
-    createSwipe(Directions.LEFT, () => isLastPage || showPage(pageIndex + 1)),
-    createSwipe(Directions.RIGHT, () => showPage(pageIndex - 1)),
+    createSwipe('LEFT', () => isLastPage || showPage(pageIndex + 1)),
+    createSwipe('RIGHT', () => showPage(pageIndex - 1)),
   );
 
   return (
@@ -120,7 +124,7 @@ const OnboardingScreen = ({ navigation, route: { params } }) => {
           {needsPoint ? (
             <OnboardingPage
               title="Choose a starting point."
-              message="Without your location, walk times start from a place that you pick. You can change it any time."
+              message="Walk times start there. You can change it any time."
             >
               <Card isList>
                 <ListRow
