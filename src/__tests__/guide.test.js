@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../config/constants.js';
 import { TUTORIAL_PAGES } from '../data/guide/tutorials.js';
+import { pressControl } from './support/controls.js';
 import { createDeparture, getTimeAfterStart } from './support/records.js';
-import { advanceTime, flushEffects, renderApp } from './support/renderApp.js';
+import { advanceTime, renderApp } from './support/renderApp.js';
 import { createDeparturesHandler } from './support/testApi.js';
 import { getPointNorthOfRider } from './support/testNetwork.js';
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushEffects();
-}
 
 async function openGuidePage(name, options) {
   const app = await renderApp(options);

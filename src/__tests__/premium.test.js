@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, SECOND_MS } from '../config/constants.js';
 import { entitlementConfirmed, selectIsPremium } from '../store/premium/entitlementSlice.js';
+import { pressControl } from './support/controls.js';
 import { createEntitlementServer, RECOVERY_CODE } from './support/entitlementServer.js';
 import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
 import { createHttpError } from './support/testApi.js';
@@ -11,11 +12,6 @@ let server;
 let app;
 
 const isPremium = () => selectIsPremium(app.store.getState(), Date.now());
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushEffects();
-}
 
 async function setBilling(changes) {
   act(() => app.services.billing.state.set(changes));
@@ -32,16 +28,16 @@ async function openPremium(billingState) {
 }
 
 async function submitCode(code) {
-  await pressButton(/^Enter a recovery code/);
+  await pressControl('button', /^Enter a recovery code/);
   fireEvent.changeText(screen.getByLabelText('Recovery code'), code);
-  await pressButton('Restore');
+  await pressControl('button', 'Restore');
 }
 
 describe('subscribing', () => {
   test('shows the subscription and its recovery code', async () => {
     await openPremium();
 
-    await pressButton(SUBSCRIBE);
+    await pressControl('button', SUBSCRIBE);
 
     expect(screen.getByText('You have Premium')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Recovery code 7 K 2 M, 9 Q X 4/)).toBeOnTheScreen();
@@ -53,7 +49,7 @@ describe('subscribing', () => {
   ])('explains the store outcome "%s" and stays free', async (script, message) => {
     await openPremium({ script });
 
-    await pressButton(SUBSCRIBE);
+    await pressControl('button', SUBSCRIBE);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(isPremium()).toBe(false);
@@ -62,14 +58,14 @@ describe('subscribing', () => {
   test('can be tried again after the rider cancels', async () => {
     await openPremium({ script: 'cancel' });
 
-    await pressButton(SUBSCRIBE);
+    await pressControl('button', SUBSCRIBE);
 
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeEnabled();
   });
 
   test('completes when a pending payment is approved', async () => {
     await openPremium({ script: 'pending' });
-    await pressButton(SUBSCRIBE);
+    await pressControl('button', SUBSCRIBE);
 
     await setBilling({ subscription: 'active' });
 
@@ -78,12 +74,12 @@ describe('subscribing', () => {
 
   test('offers a retry after a timeout, which completes the purchase', async () => {
     await openPremium({ script: 'timeout' });
-    await pressButton(SUBSCRIBE);
+    await pressControl('button', SUBSCRIBE);
     await advanceTime(5 * SECOND_MS);
     expect(isPremium()).toBe(false);
 
     await setBilling({ script: 'success' });
-    await pressButton('Try again');
+    await pressControl('button', 'Try again');
 
     expect(isPremium()).toBe(true);
   });
@@ -91,11 +87,11 @@ describe('subscribing', () => {
   test('is offered again when an unconfirmed purchase turns out to have lapsed', async () => {
     await openPremium();
     server.error = createHttpError(503, 'store_unavailable');
-    await pressButton(SUBSCRIBE);
+    await pressControl('button', SUBSCRIBE);
     await setBilling({ subscription: 'lapsed' });
 
     server.error = null;
-    await pressButton('Try again');
+    await pressControl('button', 'Try again');
 
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeOnTheScreen();
   });
@@ -103,7 +99,7 @@ describe('subscribing', () => {
   test('resumes at the next launch when the server was down', async () => {
     await openPremium();
     server.error = createHttpError(503, 'database_unavailable');
-    await pressButton(SUBSCRIBE);
+    await pressControl('button', SUBSCRIBE);
 
     server.error = null;
     app = await restartApp(app);
@@ -115,7 +111,7 @@ describe('subscribing', () => {
     await openPremium({ script: 'storeOutage' });
 
     await setBilling({ script: 'success' });
-    await pressButton('Try again');
+    await pressControl('button', 'Try again');
 
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeOnTheScreen();
   });
@@ -142,8 +138,8 @@ describe('restoring', () => {
     await openPremium();
     await submitCode('7K2M');
 
-    await pressButton('Back');
-    await pressButton(/^Enter a recovery code/);
+    await pressControl('button', 'Back');
+    await pressControl('button', /^Enter a recovery code/);
 
     expect(screen.getByLabelText('Recovery code')).toHaveDisplayValue('7K2M');
   });
@@ -151,7 +147,7 @@ describe('restoring', () => {
   test('says when the store account has no subscription', async () => {
     await openPremium();
 
-    await pressButton(/^Restore purchase/);
+    await pressControl('button', /^Restore purchase/);
 
     expect(screen.getByText(/No subscription found/)).toBeOnTheScreen();
   });
@@ -167,7 +163,7 @@ describe('a subscriber', () => {
     });
 
   test('copies the recovery code', async () => {
-    await pressButton('Copy code');
+    await pressControl('button', 'Copy code');
 
     expect(app.services.clipboard.state.get().text).toBe('7K2M-9QX4-H3TV-B8ND');
   });
@@ -179,7 +175,7 @@ describe('a subscriber', () => {
   });
 
   test("opens the store's subscription page", async () => {
-    await pressButton(/^Manage subscription/);
+    await pressControl('button', /^Manage subscription/);
 
     expect(app.services.billing.state.get().isManagementOpen).toBe(true);
   });
@@ -244,7 +240,7 @@ describe('Settings', () => {
     [/^Privacy/, 'Your location stays here'],
     [/^About/, /not sponsored or operated by, or affiliated with, CTA or Metra/],
   ])('leads from %s to its screen', async (rowName, expectedText) => {
-    await pressButton(rowName);
+    await pressControl('button', rowName);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

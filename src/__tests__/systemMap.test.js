@@ -1,4 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { pressControl } from './support/controls.js';
 import { advanceTime, flushEffects, openLink, renderApp } from './support/renderApp.js';
 import { createAlert, createDeparture } from './support/records.js';
 import { createDeparturesHandler } from './support/testApi.js';
@@ -59,11 +61,6 @@ async function openSystemMap(options) {
   };
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushEffects();
-}
-
 describe('the system map', () => {
   test('starts with the L and Metra, and no buses', async () => {
     const { getDrawnNames } = await openSystemMap();
@@ -76,7 +73,7 @@ describe('the system map', () => {
   test('turning Metra off hides its lines and stations', async () => {
     const { getDrawnNames } = await openSystemMap();
 
-    await press('checkbox', 'Metra lines');
+    await pressControl('checkbox', 'Metra lines');
 
     expect(getDrawnNames('commuter-lines')).toEqual([]);
     expect(getDrawnNames('commuter-stations')).toEqual([]);
@@ -87,7 +84,7 @@ describe('the system map', () => {
     const countFeatures = (zoom) =>
       ['bus-lines', 'bus-numbers', 'bus-stops'].map((id) => map.getDrawnFeatures(id, zoom).length);
 
-    await press('checkbox', 'Bus routes');
+    await pressControl('checkbox', 'Bus routes');
 
     expect([10, 12, 15].map(countFeatures)).toEqual([
       [2, 0, 0],
@@ -104,11 +101,11 @@ describe('the system map', () => {
         .views.at(-1)
         .overlays.slice(0, 3)
         .map(({ data }) => data);
-    await press('checkbox', 'Bus routes');
+    await pressControl('checkbox', 'Bus routes');
     const firstData = getData();
 
     for (const name of ['Bus routes', 'Bus routes', 'L lines', 'Step-free'])
-      await press('checkbox', name);
+      await pressControl('checkbox', name);
     await tap(UNION_STATION);
     await advanceTime(35_000);
 
@@ -118,7 +115,7 @@ describe('the system map', () => {
   test('the step-free filter hides other stations and marks an outage', async () => {
     const { getDrawnNames } = await openSystemMap({ handlers: OUTAGE_HANDLERS });
 
-    await press('checkbox', 'Step-free');
+    await pressControl('checkbox', 'Step-free');
 
     expect(getDrawnNames('rail-stations')).toContain('Belmont');
     expect(getDrawnNames('rail-stations')).not.toContain('Sheridan');
@@ -129,9 +126,19 @@ describe('the system map', () => {
   test('offline, the step-free filter says that outages may be missing', async () => {
     await openSystemMap({ prepare: ({ network }) => network.state.set({ isOnline: false }) });
 
-    await press('checkbox', 'Step-free');
+    await pressControl('checkbox', 'Step-free');
 
     expect(screen.getByText('Can’t check elevators right now')).toBeOnTheScreen();
+  });
+
+  test('reserves the rider’s position, so that no label lies under the marker', async () => {
+    const { map } = await openSystemMap();
+    const { lat, lon } = screen.getByTestId('map-marker', { includeHiddenElements: true }).props
+      .point;
+
+    expect(map.getDrawnFeatures('rider-clearance')).toMatchObject([
+      { geometry: { coordinates: [lon, lat] } },
+    ]);
   });
 
   test('credits OpenStreetMap', async () => {
@@ -146,7 +153,7 @@ describe('the system map', () => {
     });
     map.state.set({ shouldFail: false });
 
-    await press('button', 'Reload map');
+    await pressControl('button', 'Reload map');
 
     expect(screen.getByRole('img', { name: /^Map of the L/ })).toBeOnTheScreen();
   });
@@ -187,7 +194,7 @@ describe('the station sheet', () => {
 
   test('a tap between a station and a bus stop opens the station', async () => {
     const { tap } = await openSystemMap();
-    await press('checkbox', 'Bus routes');
+    await pressControl('checkbox', 'Bus routes');
 
     await tap(getPointNorthOfRider(-8028));
 
@@ -197,20 +204,31 @@ describe('the station sheet', () => {
   test('a tap where a hidden station is closes the sheet', async () => {
     const { tap } = await openSystemMap();
     await tap(CLARK_LAKE);
-    await press('checkbox', 'Metra lines');
+    await pressControl('checkbox', 'Metra lines');
     expect(screen.getByRole('heading', { name: 'Clark/Lake' })).toBeOnTheScreen();
 
     await tap(UNION_STATION);
 
     expect(screen.queryByRole('heading')).toBeNull();
   });
+
+  if (Platform.OS === 'android') {
+    test('the back button closes the sheet and keeps the map', async () => {
+      const { tap } = await openSystemMap();
+      await tap(CLARK_LAKE);
+
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByRole('button', { name: 'Lines and stations' })).toBeOnTheScreen();
+    });
+  }
 });
 
 describe('the list of lines', () => {
   async function openRedLine() {
     const app = await openSystemMap({ handlers: OUTAGE_HANDLERS });
-    await press('button', 'Lines and stations');
-    await press('button', /^Red Line/);
+    await pressControl('button', 'Lines and stations');
+    await pressControl('button', /^Red Line/);
     return app;
   }
 
@@ -228,7 +246,7 @@ describe('the list of lines', () => {
   test('has the step-free filter', async () => {
     await openRedLine();
 
-    await press('checkbox', 'Step-free');
+    await pressControl('checkbox', 'Step-free');
 
     expect(screen.queryByText('Sheridan')).toBeNull();
   });
@@ -236,7 +254,7 @@ describe('the list of lines', () => {
   test('shows a station on the map, with its sheet', async () => {
     const { map } = await openRedLine();
 
-    await press('button', 'Show Fullerton on the map');
+    await pressControl('button', 'Show Fullerton on the map');
 
     expect(screen.getByRole('heading', { name: 'Fullerton' })).toBeOnTheScreen();
     expect(map.getCamera().lon).toBeCloseTo(STOPS.fullerton.lon, 4);
@@ -248,7 +266,7 @@ describe('the point picker', () => {
     const app = await renderApp({
       prepare: ({ location }) => location.state.set({ permission: 'denied', point: null }),
     });
-    await press('button', 'Choose on the map');
+    await pressControl('button', 'Choose on the map');
     return app;
   }
 
@@ -257,7 +275,7 @@ describe('the point picker', () => {
 
     act(() => services.map.tap(getPointNorthOfRider(480)));
     expect(screen.getByRole('heading', { name: 'Near Sheridan' })).toBeOnTheScreen();
-    await press('button', 'Use this place');
+    await pressControl('button', 'Use this place');
 
     expect(screen.getByText(/from Sheridan/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Nearby' })).toBeOnTheScreen();
@@ -274,7 +292,7 @@ describe('the point picker', () => {
   test('offers search in place of the map', async () => {
     await openPointPicker();
 
-    await press('button', 'Search stops');
+    await pressControl('button', 'Search stops');
 
     expect(screen.getByPlaceholderText(/stop/i)).toBeOnTheScreen();
   });
