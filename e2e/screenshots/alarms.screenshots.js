@@ -26,7 +26,7 @@ test('alarms, empty', async ({ app, captureScreen }) => {
 });
 
 test('alarm editor', async ({ app, page, captureScreen }) => {
-  const departureHeading = page.getByRole('heading', { name: 'Departure', exact: true });
+  const departureHeading = page.getByRole('heading', { name: 'Departure from Belmont' });
   await app.open({ isPremium: true });
   await openAlarmEditor(app, BELMONT_LINK);
   await captureScreen('alarm-editor');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { HOUR_MS, MINUTE_MS } from '../config/constants.js';
-import { MAX_WAIT_MS } from './alarmSchedule.js';
+import { getFireTime, MAX_WAIT_MS } from './alarmSchedule.js';
 
 /** Enough to move an alarm past several cancellations in a row. */
 const MAX_CANDIDATE_COUNT = 5;
@@ -10,6 +10,9 @@ const LIVE_RANGE_MS = HOUR_MS;
 const LIVE_REFRESH_MS = MINUTE_MS;
 /** The server's window goes by predicted time, so it opens this early to hold an early vehicle. */
 const EARLY_MARGIN_MS = 10 * MINUTE_MS;
+
+/** A first departure later than this after departureTime replaces the usual one, as on a holiday. */
+const MAX_TIMETABLE_SHIFT_MS = 15 * MINUTE_MS;
 
 /** A timetable can change, so one that is this old is read again in the last day and a half. */
 const TIMETABLE_MAX_AGE_MS = 12 * HOUR_MS;
@@ -64,7 +67,7 @@ export function mergeDepartures(lookup, departures, updatedAt) {
   return { ...lookup, candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
 }
 
-/** Builds an occurrence's lookup from the departures of the window that starts at its targetTime. */
+/** Builds an occurrence's lookup from the departures of the window around its targetTime. */
 export function createLookup({ alarm, targetTime }, departures, fetchedAt) {
   const { stopId, routeId, headsign } = alarm;
   return mergeDepartures(
@@ -77,43 +80,48 @@ export function createLookup({ alarm, targetTime }, departures, fetchedAt) {
 /**
  * Returns the occurrence with what its lookup says:
  * - departure: the candidate that drives the alarm, or undefined
- * - skippedDeparture: the first candidate, when it is cancelled or untracked
- * - departsAt, fireAt: epoch ms; null when nothing is scheduled
- * Without a lookup, or when no candidate is usable, the alarm keeps the time that it would have had.
+ * - skippedDepartures: the cancelled and untracked candidates before it
+ * - isOffTimetable: true when the day's timetable has no departure near targetTime
+ * - departsAt, fireAt: epoch ms
+ * Without a usable candidate the alarm keeps its usual time, so that it never fails silently.
  */
 export function resolveOccurrence(occurrence, lookups) {
-  const candidates = lookups[occurrence.key]?.candidates;
-  if (candidates?.length === 0) return { ...occurrence, departsAt: null, fireAt: null };
-
-  const departure = candidates?.find(({ cancelled, untracked }) => !cancelled && !untracked);
-  const skippedDeparture = departure === candidates?.[0] ? undefined : candidates[0];
+  const { key, alarm, targetTime } = occurrence;
+  const candidates = lookups[key]?.candidates ?? [];
+  const departure = candidates.find(({ cancelled, untracked }) => !cancelled && !untracked);
   const departsAt =
-    departure?.predictedTime ??
-    (departure ?? skippedDeparture)?.scheduledTime ??
-    occurrence.targetTime;
-  const fireAt = departsAt - occurrence.alarm.leadMinutes * MINUTE_MS;
-  return { ...occurrence, departure, skippedDeparture, departsAt, fireAt };
+    departure?.predictedTime ?? (departure ?? candidates[0])?.scheduledTime ?? targetTime;
+  const hasUsualDeparture = candidates.some(
+    ({ scheduledTime }) => scheduledTime <= targetTime + MAX_TIMETABLE_SHIFT_MS,
+  );
+  return {
+    ...occurrence,
+    departure,
+    skippedDepartures: departure ? candidates.slice(0, candidates.indexOf(departure)) : candidates,
+    isOffTimetable: key in lookups && !hasUsualDeparture,
+    departsAt,
+    fireAt: getFireTime(alarm, departsAt),
+  };
 }
-
-/** True until the resolved occurrence's departure has left, or should have. */
-export const isUpcoming = ({ departsAt, targetTime }, now) => (departsAt ?? targetTime) > now;
 
 function needsTimetable({ key, targetTime }, lookups, now) {
   const lookup = lookups[key];
   if (!lookup) return true;
-  // Closer than this the window holds predictions, and a replacement could lose an early vehicle.
+  // Closer than this the lookup holds predictions, which update it instead.
   const isRecheckable =
     targetTime > now + 2 * LIVE_RANGE_MS && targetTime < now + TIMETABLE_RECHECK_RANGE_MS;
   return isRecheckable && now - lookup.fetchedAt > TIMETABLE_MAX_AGE_MS;
 }
 
-function needsPrediction({ fireAt, departure, skippedDeparture }, now) {
-  const candidate = departure ?? skippedDeparture;
-  return (
-    Boolean(candidate) &&
-    fireAt <= now + LIVE_RANGE_MS &&
-    now - candidate.updatedAt >= LIVE_REFRESH_MS
-  );
+/**
+ * Returns the times of the candidates whose prediction is due for a refresh. A skipped one counts
+ * until its scheduled time, because its vehicle can still appear.
+ */
+function listPredictionTimes({ alarm, departure, skippedDepartures }, now) {
+  return [...skippedDepartures.filter(({ scheduledTime }) => scheduledTime > now), departure]
+    .filter((candidate) => candidate && now - candidate.updatedAt >= LIVE_REFRESH_MS)
+    .map(({ scheduledTime, predictedTime }) => Math.min(scheduledTime, predictedTime ?? Infinity))
+    .filter((time) => getFireTime(alarm, time) <= now + LIVE_RANGE_MS);
 }
 
 /**
@@ -124,7 +132,9 @@ function needsPrediction({ fireAt, departure, skippedDeparture }, now) {
 export function planDepartureRequests(occurrences, lookups, now) {
   const requestsByStartTime = new Map();
 
-  function addStop(startTime, stopId) {
+  function addStop(departureTime, stopId) {
+    const windowStart = departureTime - EARLY_MARGIN_MS;
+    const startTime = windowStart > now ? windowStart : null;
     const request = requestsByStartTime.get(startTime) ?? {
       startTime,
       stopIds: [],
@@ -138,10 +148,10 @@ export function planDepartureRequests(occurrences, lookups, now) {
   for (const occurrence of occurrences) {
     if (needsTimetable(occurrence, lookups, now)) {
       addStop(occurrence.targetTime, occurrence.alarm.stopId).newLookups.push(occurrence);
-    } else if (needsPrediction(occurrence, now)) {
-      const { scheduledTime } = occurrence.departure ?? occurrence.skippedDeparture;
-      const startTime = Math.min(occurrence.departsAt, scheduledTime) - EARLY_MARGIN_MS;
-      addStop(startTime > now ? startTime : null, occurrence.alarm.stopId);
+    } else {
+      listPredictionTimes(occurrence, now).forEach((time) =>
+        addStop(time, occurrence.alarm.stopId),
+      );
     }
   }
   return [...requestsByStartTime.values()];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS, HOUR_MS } from '../config/constants.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../config/constants.js';
 import { addCalendarDays, getChicagoInstant, getChicagoParts } from '../utils/chicagoTime.js';
 
 export const MIN_LEAD_MINUTES = 1;
@@ -40,6 +40,8 @@ export function getTargetTime(date, departureTime) {
   const [hours, minutes] = departureTime.split(':').map(Number);
   return getChicagoInstant(date, hours * 60 + minutes);
 }
+
+export const getFireTime = (alarm, departsAt) => departsAt - alarm.leadMinutes * MINUTE_MS;
 
 /** Returns the Chicago dates from yesterday to 8 days ahead that fall on `weekdays`; all, for none. */
 function listDates(weekdays, now) {

@@ -4,7 +4,7 @@ import {
   getChicagoParts,
   WEEKDAY_NAMES,
 } from '../utils/chicagoTime.js';
-import { describeSkippedDeparture, getAlarmNotificationId } from './alarmNotifications.js';
+import { describeChange, getAlarmNotificationId } from './alarmNotifications.js';
 import { getTargetTime } from './alarmSchedule.js';
 
 const REPEAT_NAMES = { '': 'Once', 12345: 'Weekdays', '06': 'Weekends', '0123456': 'Every day' };
@@ -41,20 +41,18 @@ export function describeFireTime(fireAt, now) {
     : `Rings ${formatDay(fireAt, now)} at ${formatTimeOfDay(fireAt)}`;
 }
 
-function getWarning({ departure, skippedDeparture, fireAt, targetTime }, now) {
-  if (fireAt === null) return `No departure near this time ${formatDay(targetTime, now)}.`;
-  if (skippedDeparture)
-    return `${describeSkippedDeparture(skippedDeparture)}${departure ? ' Moved to the next one.' : ''}`;
-  return departure ? null : 'Not checked against the timetable yet.';
+function getWarning(occurrence) {
+  const change = describeChange(occurrence);
+  if (occurrence.departure) return change && `${change} Moved to the next one.`;
+  return change ?? 'Not checked against the timetable yet.';
 }
 
 /** Returns the { text, warning } of an enabled alarm, from its upcoming occurrences and the notification records. */
 export function describeAlarmStatus(occurrences, records, now) {
-  const waiting = occurrences.filter(
+  const next = occurrences.find(
     (occurrence) => !records[getAlarmNotificationId(occurrence)]?.isDelivered,
   );
-  const next = waiting.find(({ fireAt }) => fireAt !== null);
-  const warning = waiting.length > 0 ? getWarning(waiting[0], now) : null;
-  if (next) return { text: describeFireTime(next.fireAt, now), warning };
-  return { text: waiting.length < occurrences.length ? 'Already rang' : 'Won’t ring', warning };
+  if (next) return { text: describeFireTime(next.fireAt, now), warning: getWarning(next) };
+  if (occurrences.length === 0) return { text: 'Won’t ring', warning: null };
+  return { text: 'Already rang', warning: describeChange(occurrences[0]) };
 }

@@ -17,6 +17,8 @@ export const notificationRecordSchema = z.object({
   fireAt: z.number(),
   expiresAt: z.number(),
   isDelivered: z.boolean(),
+  /** An alarm's only: the scheduled time of the departure that it announces. */
+  scheduledTime: z.number().optional(),
 });
 
 const isSameNotification = (first, second) =>

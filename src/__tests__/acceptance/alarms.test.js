@@ -6,6 +6,7 @@ import { entitlementConfirmed } from '../../store/premium/entitlementSlice.js';
 import {
   allowNotifications,
   createAlarm,
+  createEndingTimetableHandler,
   createTimetableHandler,
   PREMIUM_ACTION,
 } from '../support/alarmRecords.js';
@@ -131,6 +132,39 @@ describe('firing', () => {
 
     expect(app.getNotifications().pending[0].fireAt).toBe(getTime('08:50'));
     expect(screen.getByText('The 8:40 is cancelled. Moved to the next one.')).toBeOnTheScreen();
+  });
+
+  test('a cancellation after the alarm fired is reported once, across a restart too', async () => {
+    const app = await renderWithAlarm();
+    await returnToAppAt(app, '08:31');
+
+    app.changesByTime[TRAIN_840] = { cancelled: true };
+    await advanceTo('08:33');
+    await restartApp(app, () => jest.setSystemTime(getTime('08:55')));
+
+    expect(app.getNotifications().delivered.map(({ body }) => body)).toEqual([
+      'Scheduled to leave Belmont at 8:40 AM.',
+      'The 8:40 is cancelled. The next one leaves Belmont at 9:00 AM.',
+    ]);
+  });
+
+  test('an alarm for a train that is already running early follows that train', async () => {
+    const handler = createTimetableHandler({ [TRAIN_840]: predict('08:38') });
+
+    const app = await renderWithAlarm({ handler });
+
+    expect(app.getNotifications().pending[0].fireAt).toBe(getTime('08:28'));
+  });
+
+  test('an alarm keeps its usual time on a date beyond the timetable’s end', async () => {
+    const handler = createEndingTimetableHandler(getTime('00:00', 12));
+
+    const app = await renderWithAlarm({ handler });
+
+    expect(app.getNotifications().pending[1]).toMatchObject({
+      fireAt: getTime('08:30', 12),
+      body: 'Usually leaves Belmont at 8:40 AM. Tap to check today’s times.',
+    });
   });
 
   test('an alarm keeps its usual time while the server is down', async () => {

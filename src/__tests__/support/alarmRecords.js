@@ -47,3 +47,12 @@ export const createTimetableHandler =
     });
     return createDeparturesHandler(departures)(request);
   };
+
+/** Returns createTimetableHandler's handler for a timetable that ends at expiresAt (epoch ms). */
+export const createEndingTimetableHandler = (expiresAt) => (request) => {
+  if (!(Date.parse(request.params.startTime) >= expiresAt))
+    return createTimetableHandler()(request);
+  const response = createDeparturesHandler([])(request);
+  const cta = { ...response.feedStatuses.cta, hasTimetable: false };
+  return { ...response, feedStatuses: { ...response.feedStatuses, cta } };
+};

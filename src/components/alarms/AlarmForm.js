@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { MINUTE_MS } from '../../config/constants.js';
+import { getFireTime } from '../../domain/alarmSchedule.js';
 import { describeFireTime } from '../../domain/alarmText.js';
 import { getDepartureTime, isDependable } from '../../domain/catchStatus.js';
 import { useAlarmForm } from '../../hooks/useAlarmForm.js';
@@ -28,7 +28,7 @@ function describeDraft({ alarm, selectedChoice }, now) {
   if (!alarm) return 'Choose a departure';
   const departure = selectedChoice?.departure;
   if (!departure || !isDependable(departure)) return null;
-  return describeFireTime(getDepartureTime(departure) - alarm.leadMinutes * MINUTE_MS, now);
+  return describeFireTime(getFireTime(alarm, getDepartureTime(departure)), now);
 }
 
 /** Edits savedAlarm, or without one, a new alarm at stopId. */
@@ -83,14 +83,13 @@ const AlarmForm = ({ stopId, savedAlarm }) => {
       }
     >
       <NotificationNotice subject="your alarm" />
-      <SectionLabel>{stop ? `From ${stop.name}` : 'Route and direction'}</SectionLabel>
+      <SectionLabel>{stop ? `Departure from ${stop.name}` : 'Departure'}</SectionLabel>
       {directions.length > 0 && (
         <DirectionField directions={directions} value={draft} onChange={changeDraft} />
       )}
+      <DepartureField form={form} />
       <SectionLabel>Repeat</SectionLabel>
       <RepeatField weekdays={draft.weekdays} onChange={(weekdays) => changeDraft({ weekdays })} />
-      <SectionLabel>Departure</SectionLabel>
-      <DepartureField form={form} />
       <SectionLabel>Ring</SectionLabel>
       <LeadField
         leadMinutes={draft.leadMinutes}

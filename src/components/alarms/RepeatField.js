@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme.js';
 import { formatWeekdays } from '../../domain/alarmText.js';
 import { WEEKDAY_NAMES } from '../../utils/chicagoTime.js';
-import Card from '../common/Card.js';
 import Chip from '../common/Chip.js';
 import SegmentedControl from '../common/SegmentedControl.js';
 import ChipGroup from './ChipGroup.js';
@@ -30,7 +29,7 @@ const RepeatField = ({ weekdays, onChange }) => {
     );
 
   return (
-    <Card isPadded>
+    <>
       <SegmentedControl label="Repeat" options={OPTIONS} value={mode} onChange={changeMode} />
       {mode === CUSTOM && (
         <ChipGroup role="group" label="Days" style={styles.days}>
@@ -46,7 +45,7 @@ const RepeatField = ({ weekdays, onChange }) => {
           ))}
         </ChipGroup>
       )}
-    </Card>
+    </>
   );
 };
 

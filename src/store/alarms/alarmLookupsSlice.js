@@ -2,7 +2,6 @@ import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import {
   createLookup,
-  isUpcoming,
   lookupSchema,
   mergeDepartures,
   planDepartureRequests,
@@ -54,7 +53,7 @@ export const selectUpcomingOccurrences = createSelector(
   (alarms, lookups, now) =>
     listOccurrences(alarms, now)
       .map((occurrence) => resolveOccurrence(occurrence, lookups))
-      .filter((occurrence) => isUpcoming(occurrence, now)),
+      .filter(({ departsAt }) => departsAt > now),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
 
@@ -74,7 +73,7 @@ const fetchLookups =
     const lookups = {};
     for (const occurrence of newLookups) {
       const { departures, nextDepartures, status } = entries[occurrence.alarm.stopId];
-      // An empty lookup would silence the alarm; without one, it keeps its usual time.
+      // An empty lookup would report that the departure is not scheduled.
       if (status === 'noTimetable') continue;
       lookups[occurrence.key] = createLookup(occurrence, [...departures, ...nextDepartures], now);
     }

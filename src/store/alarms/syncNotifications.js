@@ -25,7 +25,14 @@ function planNotifications(state, services, now) {
           now,
         )
       : []),
-    ...planAlarmNotifications(selectScheduledOccurrences(state, now), catalog, now),
+    ...planAlarmNotifications(
+      {
+        occurrences: selectScheduledOccurrences(state, now),
+        records: selectNotificationRecords(state),
+        catalog,
+      },
+      now,
+    ),
   ];
 }
 
