@@ -1,10 +1,13 @@
 import { LOGO } from './src/config/logo.js';
-import { COLORS } from './src/config/theme.js';
-import { WIDGET_NAME } from './src/config/widgets.js';
+import { COLORS, FONTS } from './src/config/theme.js';
+import { WIDGET_LABEL, WIDGET_NAME } from './src/config/widgets.js';
 
 const APP_ID = 'app.catch312';
-const WIDGET_LABEL = 'Favorites';
 const WIDGET_DESCRIPTION = 'The next departures at your favorite stops.';
+
+/** The file of the font 'Outfit_700Bold' is 700Bold/Outfit_700Bold.ttf in its package. */
+const getFontPath = (name) =>
+  `./node_modules/@expo-google-fonts/outfit/${name.split('_')[1]}/${name}.ttf`;
 
 export default {
   name: 'Catch 312',
@@ -76,7 +79,10 @@ export default {
             name: WIDGET_NAME,
             displayName: WIDGET_LABEL,
             description: WIDGET_DESCRIPTION,
-            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+            ios: {
+              supportedFamilies: ['systemSmall', 'systemMedium'],
+              contentMarginsDisabled: true,
+            },
           },
         ],
       },
@@ -84,6 +90,7 @@ export default {
     [
       'react-native-android-widget',
       {
+        fonts: [FONTS.medium, FONTS.semibold, FONTS.bold].map(getFontPath),
         widgets: [
           {
             name: WIDGET_NAME,

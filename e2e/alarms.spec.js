@@ -119,7 +119,7 @@ test('the widgets get hours of a favorite’s departures', async ({ app, scenari
     ({ startsAt }) => startsAt <= scenario.getNow() + 300 * MINUTE_MS,
   );
   expect(laterEntry.content).toMatchObject({
-    footer: 'Scheduled, as of 8:12 AM',
-    columns: [{ stopName: 'Belmont' }, {}],
+    ageText: 'Scheduled · Wed 8:12 AM',
+    stops: [{ stopName: 'Belmont' }],
   });
 });

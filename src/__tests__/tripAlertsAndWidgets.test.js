@@ -5,6 +5,7 @@ import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
 import { tripStarted } from '../store/trip/tripSlice.js';
 import {
   allowNotifications,
+  createEndingTimetableHandler,
   createTimetableHandler,
   PREMIUM_ACTION,
 } from './support/alarmRecords.js';
@@ -185,9 +186,9 @@ describe('the lock screen trip', () => {
 });
 
 describe('the widgets', () => {
-  const renderFavorite = () =>
+  const renderFavorite = (handler = createTimetableHandler()) =>
     renderApp({
-      handlers: { 'GET /v1/departures': createTimetableHandler() },
+      handlers: { 'GET /v1/departures': handler },
       actions: [PREMIUM_ACTION, createFavoriteAction(STOPS.belmont)],
     });
   const getTimeline = ({ services }) => services.widgets.state.get().timeline;
@@ -197,11 +198,17 @@ describe('the widgets', () => {
 
     await setFake(app.services.lifecycle, { isForeground: false });
 
-    expect(getTimeline(app)[0].content.columns[0].rows[0].times).toEqual(['8:20', '8:40', '9:00']);
+    expect(getTimeline(app)[0].content.stops[0].rows[0].times).toEqual(['8:20', '8:40', '9:00']);
     expect(getTimeline(app).at(-1)).toMatchObject({
       startsAt: getEpochAfterStart(360),
       content: { notice: {} },
     });
+  });
+
+  test('run out of data where the timetable ends', async () => {
+    const app = await renderFavorite(createEndingTimetableHandler(getEpochAfterStart(120)));
+
+    expect(getTimeline(app).at(-1).startsAt).toBe(getEpochAfterStart(120));
   });
 
   test('refresh without the app on screen', async () => {
@@ -212,7 +219,7 @@ describe('the widgets', () => {
 
     await app.services.widgets.requestRefresh();
 
-    expect(getTimeline(app)[0].content.footer).toBe('Scheduled, as of 8:42 AM');
+    expect(getTimeline(app)[0].content.ageText).toBe('Scheduled · Mon 8:42 AM');
   });
 
   test('keep the age of their data when a refresh fails', async () => {
@@ -224,7 +231,7 @@ describe('the widgets', () => {
 
     await app.services.widgets.requestRefresh();
 
-    expect(getTimeline(app)[0].content.footer).toBe('Scheduled, as of 8:12 AM');
+    expect(getTimeline(app)[0].content.ageText).toBe('Scheduled · Mon 8:12 AM');
   });
 
   test('show the free tier’s notice after a lapse', async () => {
@@ -242,7 +249,9 @@ describe('the widgets', () => {
     await openLink(await renderFavorite(), 'catch312://widgets');
 
     expect(
-      screen.getByLabelText(/Preview of the medium widget. Belmont. Red to 95th\/Dan Ryan, 8:20/),
+      screen.getByLabelText(
+        /Preview of the medium widget. Favorites. Belmont. Red to 95th\/Dan Ryan, 8:20/,
+      ),
     ).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,18 @@
 import { HOUR_MS, MINUTE_MS } from '../config/constants.js';
-import { formatClockTime, formatTimeOfDay } from '../utils/chicagoTime.js';
+import { WIDGET_LABEL } from '../config/widgets.js';
+import {
+  formatClockTime,
+  formatTimeOfDay,
+  getChicagoParts,
+  WEEKDAY_NAMES,
+} from '../utils/chicagoTime.js';
 import { getDepartureTime, isDependable } from './catchStatus.js';
 import { getStopLink, LINKS } from './links.js';
 import { describeRouteBadge } from './routeBadge.js';
 
-/** A small widget shows the first column, and a medium one both. */
-const COLUMN_COUNT = 2;
-const ROWS_PER_COLUMN = 2;
+const MAX_FAVORITE_COUNT = 2;
+const SMALL_ROW_COUNT = 2;
+const MEDIUM_ROW_COUNT = 3;
 const TIMES_PER_ROW = 3;
 
 /** The span of one departures response. */
@@ -16,10 +22,9 @@ export const WINDOW_MS = HOUR_MS;
 const LATER_ENTRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 const createNotice = (title, message, url) => ({
-  notice: { title, message },
-  columns: [],
-  footer: '',
+  title: WIDGET_LABEL,
   url,
+  notice: { title, message },
 });
 
 const NOTICES = {
@@ -34,7 +39,7 @@ const NOTICES = {
 
 /** Returns the favorites that the widgets show. */
 export const getWidgetFavorites = (favorites, catalog) =>
-  favorites.filter(({ stopId }) => catalog.getStop(stopId)).slice(0, COLUMN_COUNT);
+  favorites.filter(({ stopId }) => catalog.getStop(stopId)).slice(0, MAX_FAVORITE_COUNT);
 
 /** Of a stop's board entry and its longer timetable, the newer decides the span that it covers. */
 function combineSources(entry, timetable) {
@@ -100,7 +105,7 @@ function groupNextItems(items, time, rowCount) {
   return [...groups.values()];
 }
 
-function createColumn({ stopName, url, emptyText, badges }, groups) {
+function createStopContent({ stopName, url, emptyText, badges }, groups) {
   const rows = [...groups]
     .sort(([first], [second]) => (first.rowKey < second.rowKey ? -1 : 1))
     .map((items) => ({
@@ -111,25 +116,40 @@ function createColumn({ stopName, url, emptyText, badges }, groups) {
   return { stopName, url, rows, emptyText };
 }
 
-/** Returns the content at `time`, and when the first of its departures leaves. */
-function createEntry(sources, time) {
-  // A single favorite continues in the second column.
-  const rowCount = (ROWS_PER_COLUMN * COLUMN_COUNT) / sources.length;
-  const groupLists = sources.map(({ items }) => groupNextItems(items, time, rowCount));
-  const columns = sources.map((source, index) =>
-    createColumn(source, groupLists[index].slice(0, ROWS_PER_COLUMN)),
-  );
-  const overflow = groupLists[0].slice(ROWS_PER_COLUMN);
-  if (overflow.length > 0) columns.push(createColumn(sources[0], overflow));
+/** Returns each source's groups for the medium widget. The first takes what the others can spare. */
+function allocateMediumRows(sources, time) {
+  let spareRowCount = MEDIUM_ROW_COUNT - sources.length;
+  return sources.map(({ items }) => {
+    const groups = groupNextItems(items, time, 1 + spareRowCount);
+    spareRowCount -= Math.max(0, groups.length - 1);
+    return groups;
+  });
+}
 
-  const shownItems = groupLists.flat(2);
-  const asOf = formatTimeOfDay(Math.min(...sources.map(({ fetchedAt }) => fetchedAt)));
+/** Has the weekday, because Android can leave a widget unchanged for days. */
+function formatDataTime(fetchedAt) {
+  const weekday = WEEKDAY_NAMES[getChicagoParts(fetchedAt).weekday].slice(0, 3);
+  return `${weekday} ${formatTimeOfDay(fetchedAt)}`;
+}
+
+/**
+ * Returns the content at `time`, and when the first of its departures leaves. The small widget shows
+ * content.firstStop, and the medium one content.stops.
+ */
+function createEntry(sources, time) {
+  const smallGroups = groupNextItems(sources[0].items, time, SMALL_ROW_COUNT);
+  const mediumGroupLists = allocateMediumRows(sources, time);
+
+  const shownItems = mediumGroupLists.flat(2);
+  const asOf = formatDataTime(Math.min(...sources.map(({ fetchedAt }) => fetchedAt)));
   const isScheduled = shownItems.length > 0 && !shownItems.some(({ isPredicted }) => isPredicted);
   return {
     content: {
-      columns,
-      footer: isScheduled ? `Scheduled, as of ${asOf}` : `As of ${asOf}`,
+      title: WIDGET_LABEL,
       url: sources[0].url,
+      ageText: isScheduled ? `Scheduled · ${asOf}` : `As of ${asOf}`,
+      firstStop: createStopContent(sources[0], smallGroups),
+      stops: sources.map((source, index) => createStopContent(source, mediumGroupLists[index])),
     },
     changesAt: Math.min(...shownItems.map((item) => item.time)),
   };
@@ -167,12 +187,4 @@ export function buildWidgetTimeline(
     startsAt = Math.max(changesAt, startsAt + intervalMs);
   }
   return [...timeline, { startsAt: endsAt, content: NOTICES.outdated }];
-}
-
-/** Returns a column as one sentence for the screen reader. */
-export function describeWidgetColumn({ stopName, rows, emptyText }) {
-  const rowTexts = rows.map(
-    ({ badge, headsign, times }) => `${badge.text} to ${headsign}, ${times.join(', ')}`,
-  );
-  return [stopName, ...(rows.length > 0 ? rowTexts : [emptyText])].join('. ');
 }

@@ -34,7 +34,7 @@ const SETUP = Platform.select({
       'Find Catch 312 and drag Favorites to your home screen.',
       'Make it narrower for one stop, or wider for two.',
     ],
-    refreshNote: 'They refresh about every 30 minutes, or when you tap Refresh.',
+    refreshNote: 'They refresh about every 30 minutes, or when you tap the blue bar.',
   },
   default: {
     steps: [
@@ -108,7 +108,7 @@ const WidgetHelpScreen = ({ navigation }) => {
 const useStyles = createUseStyles(({ colors }) => ({
   wallpaper: {
     alignItems: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xl,
     borderRadius: RADII.card,
     backgroundColor: colors.sky,

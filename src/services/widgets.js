@@ -1,17 +1,14 @@
 import { Platform } from 'react-native';
-import { COLORS } from '../config/theme.js';
-import { WIDGET_NAME } from '../config/widgets.js';
+import { WIDGET_NAME, WIDGET_PALETTES } from '../config/widgets.js';
 
 function createIosWidgets() {
-  const backgrounds = { light: COLORS.light.surface, dark: COLORS.dark.surface };
-
   return {
     async publish(timeline) {
       const widget = require('../widgets/ios/departuresWidget.js').default;
       widget.updateTimeline(
         timeline.map(({ startsAt, content }) => ({
           date: new Date(startsAt),
-          props: { ...content, backgrounds },
+          props: { ...content, palettes: WIDGET_PALETTES },
         })),
       );
     },
@@ -30,9 +27,23 @@ function createAndroidWidgets() {
     publish: ([{ content }]) =>
       requestWidgetUpdate({
         widgetName: WIDGET_NAME,
-        renderWidget: ({ width }) => ({
-          light: <DeparturesWidget content={content} width={width} colors={COLORS.light} />,
-          dark: <DeparturesWidget content={content} width={width} colors={COLORS.dark} />,
+        renderWidget: ({ width, height }) => ({
+          light: (
+            <DeparturesWidget
+              content={content}
+              width={width}
+              height={height}
+              palette={WIDGET_PALETTES.light}
+            />
+          ),
+          dark: (
+            <DeparturesWidget
+              content={content}
+              width={width}
+              height={height}
+              palette={WIDGET_PALETTES.dark}
+            />
+          ),
         }),
       }),
 

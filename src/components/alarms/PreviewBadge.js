@@ -2,8 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../common/AppText.js';
 
 /** Draws the result of describeRouteBadge as the widgets and the lock screen do. */
-const PreviewBadge = ({ badge, fontSize }) => (
-  <View style={[styles.badge, { backgroundColor: badge.color, borderRadius: badge.cornerRadius }]}>
+const PreviewBadge = ({ badge, fontSize, style }) => (
+  <View
+    style={[
+      styles.badge,
+      { backgroundColor: badge.color, borderRadius: badge.cornerRadius },
+      style,
+    ]}
+  >
     <AppText
       variant="caption"
       weight="bold"
@@ -16,7 +22,12 @@ const PreviewBadge = ({ badge, fontSize }) => (
 );
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 5, paddingVertical: 1 },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+  },
 });
 
 export default PreviewBadge;

@@ -1,53 +1,63 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { RADII, SHADOWS, SPACING } from '../../config/theme.js';
-import { describeWidgetColumn } from '../../domain/widgetTimeline.js';
+import { WIDGET_PALETTES } from '../../config/widgets.js';
+import {
+  describeWidgetLine,
+  getWidgetTimeCount,
+  listWidgetLines,
+} from '../../domain/widgetLines.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';
-import WidgetPreviewColumn from './WidgetPreviewColumn.js';
+import WidgetPreviewLine from './WidgetPreviewLine.js';
+
+const MEDIUM_WIDTH = 338;
+const MARGIN = 14;
+
+const CAPTION = { variant: 'caption', maxScale: 1, numberOfLines: 1 };
 
 /** A picture of a "small" or "medium" widget at its real size, from an entry's content. */
 const WidgetPreview = ({ content, size }) => {
   const styles = useStyles();
-  const { notice, footer } = content;
-  const columns = content.columns.slice(0, size === 'small' ? 1 : 2);
-  const sentences = notice
-    ? [notice.title, notice.message]
-    : [...columns.map(describeWidgetColumn), footer];
+  const [width, setWidth] = useState(MEDIUM_WIDTH);
+  const { notice, ageText } = content;
+  const isSmall = size === 'small';
+  const title = isSmall && !notice ? content.firstStop.stopName : content.title;
+  const lines = listWidgetLines(content, isSmall);
+  const sentences = [
+    `Preview of the ${size} widget`,
+    title,
+    ...lines.map(describeWidgetLine),
+    ageText,
+  ];
 
   return (
     <View
       accessible
       role="img"
-      aria-label={[`Preview of the ${size} widget`, ...sentences].join('. ')}
+      aria-label={sentences.filter(Boolean).join('. ')}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={[styles.widget, styles[size]]}
     >
-      {notice ? (
-        <View style={styles.notice}>
-          <AppText variant="row" weight="bold" maxScale={1}>
-            {notice.title}
+      <View style={styles.header}>
+        <AppText {...CAPTION} weight="bold" style={styles.title}>
+          {title}
+        </AppText>
+        {!isSmall && !notice && (
+          <AppText {...CAPTION} style={styles.headerAge}>
+            {ageText}
           </AppText>
-          <AppText variant="secondary" color="secondaryText" maxScale={1}>
-            {notice.message}
-          </AppText>
+        )}
+      </View>
+      {lines.map((line, index) => (
+        <View key={index} style={[styles.line, !isSmall && index > 0 && styles.divided]}>
+          <WidgetPreviewLine line={line} timeCount={getWidgetTimeCount(width)} isSmall={isSmall} />
         </View>
-      ) : (
-        <>
-          <View style={styles.columns}>
-            {columns.map((column, index) => (
-              <WidgetPreviewColumn key={index} column={column} />
-            ))}
-          </View>
-          <AppText
-            variant="caption"
-            weight="regular"
-            color="secondaryText"
-            maxScale={1}
-            numberOfLines={1}
-            style={styles.footer}
-          >
-            {footer}
-          </AppText>
-        </>
+      ))}
+      {isSmall && !notice && (
+        <AppText {...CAPTION} color="secondaryText" style={styles.footerAge}>
+          {ageText}
+        </AppText>
       )}
     </View>
   );
@@ -56,16 +66,27 @@ const WidgetPreview = ({ content, size }) => {
 const useStyles = createUseStyles(({ colors }) => ({
   widget: {
     height: 158,
-    padding: SPACING.md + SPACING.xxs,
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
     ...SHADOWS.floating,
   },
   small: { width: 158 },
-  medium: { width: '100%', maxWidth: 338 },
-  notice: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
-  columns: { flex: 1, flexDirection: 'row', gap: SPACING.lg },
-  footer: { fontSize: 11 },
+  medium: { width: '100%', maxWidth: MEDIUM_WIDTH, paddingBottom: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: MARGIN,
+    paddingTop: 9,
+    paddingBottom: 6,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: WIDGET_PALETTES.light.header,
+  },
+  title: { flex: 1, fontSize: 13, color: WIDGET_PALETTES.light.onHeader },
+  headerAge: { fontSize: 11, color: WIDGET_PALETTES.light.onHeader },
+  line: { flex: 1, justifyContent: 'center', marginHorizontal: MARGIN },
+  divided: { borderTopWidth: 1, borderColor: colors.divider },
+  footerAge: { fontSize: 10, marginLeft: MARGIN, marginBottom: SPACING.sm },
 }));
 
 export default WidgetPreview;

@@ -28,7 +28,7 @@ const createTimetable = (minuteOffsets) => ({
 });
 
 const getTimes = ({ content }) =>
-  content.columns.flatMap(({ rows }) => rows.flatMap(({ times }) => times));
+  (content.stops ?? []).flatMap(({ rows }) => rows.flatMap(({ times }) => times));
 
 test.each([
   ['the free tier', { isPremium: false }, 'Widgets are Premium', 'catch312://premium'],
@@ -49,12 +49,12 @@ test.each([
   expect(buildTimeline(fields)).toMatchObject([{ content: { notice: { title }, url } }]);
 });
 
-test('a column has the stop, its link, clock times and their age', () => {
+test('an entry has the stop, its link, clock times and their age', () => {
   const [{ content }] = buildTimeline({ departures: [createDeparture({ inMinutes: 4 })] });
 
   expect(content).toMatchObject({
-    footer: 'As of 8:12 AM',
-    columns: [
+    ageText: 'As of Mon 8:12 AM',
+    stops: [
       {
         stopName: 'Belmont',
         url: 'catch312://stop/cta%3A41320',
@@ -99,15 +99,42 @@ test('a route favorite shows only its route', () => {
   ).toEqual(['8:17']);
 });
 
-test('a single favorite continues in the second column', () => {
-  const departures = ['Howard', 'Kimball', 'Loop'].map((headsign, index) =>
-    createDeparture({ inMinutes: 4 + index, headsign }),
-  );
+test.each([
+  [[4], [3]],
+  [
+    [4, 4],
+    [2, 1],
+  ],
+  [
+    [1, 4],
+    [1, 2],
+  ],
+  [
+    [0, 4],
+    [0, 2],
+  ],
+])(
+  'favorites with %j directions get %j rows of the medium widget',
+  (directionCounts, expectedRowCounts) => {
+    const stopIds = [STOPS.belmont.id, STOPS.fullerton.id].slice(0, directionCounts.length);
+    const createEntry = (length) => ({
+      departures: Array.from({ length }, (_, index) =>
+        createDeparture({ headsign: `Terminal ${index}` }),
+      ),
+      fetchedAt: START_TIME,
+      status: 'live',
+    });
 
-  expect(buildTimeline({ departures })[0].content.columns.map(({ rows }) => rows.length)).toEqual([
-    2, 1,
-  ]);
-});
+    const [{ content }] = buildTimeline({
+      favorites: stopIds.map((stopId) => ({ stopId, routeId: null })),
+      entriesByStopId: Object.fromEntries(
+        stopIds.map((stopId, index) => [stopId, createEntry(directionCounts[index])]),
+      ),
+    });
+
+    expect(content.stops.map(({ rows }) => rows.length)).toEqual(expectedRowCounts);
+  },
+);
 
 test('newer predictions replace the timetable’s first hour, and the timetable continues', () => {
   const [entry] = buildTimeline({
@@ -119,8 +146,8 @@ test('newer predictions replace the timetable’s first hour, and the timetable 
 });
 
 test('times without a prediction are called scheduled', () => {
-  expect(buildTimeline({ timetable: createTimetable([90]) })[0].content.footer).toBe(
-    'Scheduled, as of 8:12 AM',
+  expect(buildTimeline({ timetable: createTimetable([90]) })[0].content.ageText).toBe(
+    'Scheduled · Mon 8:12 AM',
   );
 });
 

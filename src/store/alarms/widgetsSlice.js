@@ -62,22 +62,25 @@ const fetchTimetables = (stopIds, now) => async (dispatch) => {
   const windows = await Promise.all(
     startTimes.map((startTime) => dispatch(fetchStopDepartures(stopIds, startTime))),
   );
-  const entries = stopIds
-    .filter((stopId) => windows[0][stopId].status !== 'noTimetable')
-    .map((stopId) => {
-      // A departure on the boundary is in two windows.
-      const keyed = windows.flatMap((window) =>
-        window[stopId].departures.map((item) => [item.tripId + item.scheduledAt, item]),
-      );
-      return [
-        stopId,
-        {
-          departures: [...new Map(keyed).values()],
-          fetchedAt: now,
-          coveredUntil: now + WINDOW_COUNT * WINDOW_MS,
-        },
-      ];
-    });
+  const entries = stopIds.flatMap((stopId) => {
+    // The windows beyond a timetable's end are unknown, not empty.
+    const knownWindows = windows
+      .map((window) => window[stopId])
+      .filter(({ status }) => status !== 'noTimetable');
+    if (knownWindows.length === 0) return [];
+    // A departure on the boundary is in two windows.
+    const departuresByKey = new Map(
+      knownWindows
+        .flatMap(({ departures }) => departures)
+        .map((departure) => [departure.tripId + departure.scheduledAt, departure]),
+    );
+    const timetable = {
+      departures: [...departuresByKey.values()],
+      fetchedAt: now,
+      coveredUntil: now + knownWindows.length * WINDOW_MS,
+    };
+    return [[stopId, timetable]];
+  });
   dispatch(widgetTimetablesFetched(Object.fromEntries(entries)));
 };
 

@@ -1,76 +1,88 @@
 import { FlexWidget } from 'react-native-android-widget';
-import { RADII, SPACING } from '../../config/theme.js';
-import StopColumn from './StopColumn.js';
+import { RADII, SPACING, TOUCH_TARGET } from '../../config/theme.js';
+import {
+  describeWidgetLine,
+  getWidgetTimeCount,
+  listWidgetLines,
+} from '../../domain/widgetLines.js';
+import DepartureRow from './DepartureRow.js';
+import WidgetMessage from './WidgetMessage.js';
 import WidgetText from './WidgetText.js';
 
-/** In dp; a widget of three or more cells. */
-const MIN_TWO_COLUMN_WIDTH = 240;
+/** In dp. */
+const MIN_MEDIUM_WIDTH = 260;
+const MIN_LINE_HEIGHT = 38;
 
 /** Draws an entry's content from buildWidgetTimeline. The library calls it as a plain function: no hooks. */
-const DeparturesWidget = ({ content, width, colors }) => {
-  const { notice, footer, url } = content;
-  const style = { ...styles.widget, backgroundColor: colors.surface };
+const DeparturesWidget = ({ content, width, height, palette }) => {
+  const { notice, ageText } = content;
+  const isSmall = width < MIN_MEDIUM_WIDTH;
+  const lineCount = Math.max(1, Math.floor((height - TOUCH_TARGET) / MIN_LINE_HEIGHT));
+  const lines = listWidgetLines(content, isSmall).slice(0, lineCount);
+  const title = isSmall && !notice ? content.firstStop.stopName : content.title;
 
-  if (notice) {
-    return (
-      <FlexWidget
-        clickAction="OPEN_URI"
-        clickActionData={{ uri: url }}
-        accessibilityLabel={`${notice.title}. ${notice.message}`}
-        style={{ ...style, ...styles.notice }}
-      >
-        <WidgetText text={notice.title} size={15} weight="700" color={colors.text} maxLines={2} />
-        <WidgetText text={notice.message} size={13} color={colors.secondaryText} maxLines={3} />
-      </FlexWidget>
-    );
-  }
-
-  const columns = content.columns.slice(0, width < MIN_TWO_COLUMN_WIDTH ? 1 : 2);
   return (
-    <FlexWidget style={style}>
-      <FlexWidget style={styles.columns}>
-        {columns.map((column, index) => (
-          <StopColumn key={index} column={column} colors={colors} />
-        ))}
-      </FlexWidget>
+    <FlexWidget style={{ ...styles.widget, backgroundColor: palette.surface }}>
       <FlexWidget
         clickAction="REFRESH"
-        accessibilityLabel={`${footer}. Refresh`}
-        style={styles.footer}
+        accessibilityLabel={[title, ageText, 'Refresh'].filter(Boolean).join('. ')}
+        style={{ ...styles.header, backgroundColor: palette.header }}
       >
-        <FlexWidget style={styles.footerText}>
-          <WidgetText text={footer} size={11} color={colors.secondaryText} maxLines={2} />
+        <FlexWidget style={styles.heading}>
+          <WidgetText text={title} size={13} weight="bold" color={palette.onHeader} />
+          {!notice && (
+            <WidgetText text={ageText} size={isSmall ? 10 : 12} color={palette.onHeader} />
+          )}
         </FlexWidget>
-        <WidgetText text="Refresh" size={12} weight="700" color={colors.primary} />
+        {!isSmall && <WidgetText text="Refresh" size={13} weight="bold" color={palette.onHeader} />}
       </FlexWidget>
+      {lines.map((line, index) => (
+        <FlexWidget
+          key={index}
+          clickAction="OPEN_URI"
+          clickActionData={{ uri: line.url }}
+          accessibilityLabel={describeWidgetLine(line)}
+          style={{
+            ...styles.line,
+            ...(index > 0 && { borderTopWidth: 1, borderTopColor: palette.divider }),
+          }}
+        >
+          {line.row ? (
+            <DepartureRow
+              row={line.row}
+              stopName={line.title}
+              timeCount={getWidgetTimeCount(width)}
+              isSmall={isSmall}
+              palette={palette}
+            />
+          ) : (
+            <WidgetMessage title={line.title} message={line.message} palette={palette} />
+          )}
+        </FlexWidget>
+      ))}
     </FlexWidget>
   );
 };
 
 const styles = {
-  widget: {
-    width: 'match_parent',
-    height: 'match_parent',
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.card,
-  },
-  notice: { justifyContent: 'center', flexGap: SPACING.xs },
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    flexGap: SPACING.lg,
-    width: 'match_parent',
-    height: 0,
-    paddingTop: SPACING.md,
-  },
-  footer: {
+  widget: { width: 'match_parent', height: 'match_parent', borderRadius: RADII.card },
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexGap: SPACING.xs,
     width: 'match_parent',
-    height: 44,
+    height: TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
   },
-  footerText: { flex: 1, width: 0 },
+  heading: { flex: 1, width: 0 },
+  line: {
+    flex: 1,
+    justifyContent: 'center',
+    width: 'match_parent',
+    height: 0,
+    paddingHorizontal: SPACING.md,
+  },
 };
 
 export default DeparturesWidget;

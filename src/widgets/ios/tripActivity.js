@@ -38,20 +38,26 @@ const TripLayout = (props, environment) => {
     </Text>
   );
 
+  // expo-widgets applies a Text's modifiers twice, so the padding is on a wrapper.
   const routeBadge = (
-    <Text
+    <HStack
       modifiers={[
-        font({ size: 12, weight: 'bold' }),
-        foregroundStyle(badge.textColor),
-        lineLimit(1),
-        minimumScaleFactor(0.5),
         padding({ horizontal: 6, vertical: 3 }),
         background(badge.color, shapes.roundedRectangle({ cornerRadius: badge.cornerRadius })),
-        accessibilityLabel(props.routeText),
       ]}
     >
-      {badge.text}
-    </Text>
+      <Text
+        modifiers={[
+          font({ size: 12, weight: 'bold' }),
+          foregroundStyle(badge.textColor),
+          lineLimit(1),
+          minimumScaleFactor(0.5),
+          accessibilityLabel(props.routeText),
+        ]}
+      >
+        {badge.text}
+      </Text>
+    </HStack>
   );
 
   const headline = (
