@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../config/constants.js';
 import { fetchStopDepartures } from '../store/boards/departuresApi.js';
 import {
@@ -271,6 +272,17 @@ describe('filters and settings', () => {
     await restartApp(app);
 
     expect(getStopNames()).toEqual(['Belmont & Halsted', 'Belmont', 'Clark & Belmont']);
+  });
+
+  test('the screen reader speaks a changed tight threshold', async () => {
+    await renderBoard();
+    await pressControl('tab', 'Settings');
+
+    await pressControl('button', 'Increase tight threshold');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('4 min'),
+    );
   });
 
   test.each([

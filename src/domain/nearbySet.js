@@ -4,7 +4,7 @@ import { matchesFilter, servesBoard } from './boardFilter.js';
 import { getWalkMinutes } from './walkTime.js';
 
 export const NEARBY_RADIUS_METERS = 800;
-export const MAX_STOP_COUNT = 15;
+const MAX_STOP_COUNT = 15;
 
 const FARTHER_RADIUS_METERS = 2000;
 const MAX_FARTHER_STOP_COUNT = 3;

@@ -29,9 +29,10 @@ export function getWalk(origin, stop, walkSpeedMps) {
   };
 }
 
-/** "0.4 mi", "12 mi" */
+/** "<0.1 mi", "0.4 mi", "12 mi" */
 export function formatMiles(distanceMeters) {
   const miles = distanceMeters / METERS_PER_MILE;
+  if (miles < 0.1) return '<0.1 mi';
   return `${miles.toFixed(miles < 10 ? 1 : 0)} mi`;
 }
 

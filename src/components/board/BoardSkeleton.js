@@ -5,9 +5,11 @@ import Skeleton from '../common/Skeleton.js';
 import SkeletonBlock from '../common/SkeletonBlock.js';
 import RowSkeleton from './RowSkeleton.js';
 
-const BoardSkeleton = ({ cardCount = 3, label = 'Loading departures' }) => (
+const CARD_COUNT = 3;
+
+const BoardSkeleton = ({ label = 'Loading departures' }) => (
   <Skeleton label={label} style={styles.cards}>
-    {Array.from({ length: cardCount }, (_, index) => (
+    {Array.from({ length: CARD_COUNT }, (_, index) => (
       <Card key={index} isList>
         <View style={styles.heading}>
           <SkeletonBlock width="50%" height={16} />

@@ -1,5 +1,5 @@
 import { getPointNorthOfRider, RIDER_POINT } from '../../__tests__/support/testNetwork.js';
-import { formatWalk, getWalk, getWalkMinutes } from '../walkTime.js';
+import { formatMiles, formatWalk, getWalk, getWalkMinutes } from '../walkTime.js';
 
 test.each([
   [26, 1.3, 1],
@@ -30,4 +30,12 @@ test.each([
 
 test('there is no walk without an origin', () => {
   expect(getWalk(null, RIDER_POINT, 1.3)).toBeNull();
+});
+
+test.each([
+  [40, '<0.1 mi'],
+  [650, '0.4 mi'],
+  [19_500, '12 mi'],
+])('%d m reads as %s', (distanceMeters, expectedText) => {
+  expect(formatMiles(distanceMeters)).toBe(expectedText);
 });
