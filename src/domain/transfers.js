@@ -1,8 +1,8 @@
 import { getDistanceMeters } from '../utils/geometry.js';
 
 const CLOSE_STOP_RADIUS_METERS = 400;
-/** A station's position is the middle of its platform, which can be this far from its bus stops. */
-const BUS_TRANSFER_RADIUS_METERS = 200;
+/** A station's position is the middle of its platform, which at Austin (Blue) is 204 m from the bus. */
+const BUS_TRANSFER_RADIUS_METERS = 210;
 const MODE_ORDER = ['rail', 'commuter', 'bus'];
 
 /** The L stations that serve each Metra station. Several are over 400 m away, under another name. */
