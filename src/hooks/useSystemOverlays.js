@@ -6,11 +6,13 @@ import {
   createBusStopLayers,
   createSelectedStopLayers,
   createStationLayers,
+  RIDER_LAYERS,
 } from '../domain/map/stopLayers.js';
 import {
   createBusLineData,
   createBusStopData,
   createRailLineData,
+  createRiderData,
   createSelectedStopData,
   createStationData,
 } from '../domain/map/systemFeatures.js';
@@ -39,6 +41,7 @@ export function useSystemOverlays({
   busLines,
   busStops,
   selectedStop,
+  riderPoint,
   hasLineNames = false,
 }) {
   const theme = useTheme();
@@ -66,6 +69,10 @@ export function useSystemOverlays({
     () => (selectedStop ? createSelectedStopData(systemMap, selectedStop) : NO_DATA),
     [selectedStop, systemMap],
   );
+  const riderData = useMemo(
+    () => (riderPoint ? createRiderData(riderPoint) : NO_DATA),
+    [riderPoint],
+  );
 
   return useMemo(
     () => [
@@ -81,8 +88,10 @@ export function useSystemOverlays({
         layers: layers.busStops,
       },
       { id: 'stations', data: stationData, layers: layers.stations },
+      // Under the selected stop, whose name must always find room.
+      { id: 'rider', data: riderData, layers: RIDER_LAYERS },
       { id: 'selected-stop', data: selectedStopData, layers: layers.selectedStop },
     ],
-    [busLines, busStops, catalog, layers, selectedStopData, stationData, systemMap],
+    [busLines, busStops, catalog, layers, riderData, selectedStopData, stationData, systemMap],
   );
 }

@@ -47,7 +47,7 @@ const MapSurface = ({
           />
         </View>
       </View>
-      {topInset > 0 && <MapTopFade height={topInset + SPACING.lg} />}
+      {topInset > 0 && <MapTopFade height={topInset + SPACING.xxl} />}
       {assets.usesOpenStreetMap && (
         <MapCredit style={[styles.credit, { bottom: bottomInset + SPACING.xs }]} />
       )}

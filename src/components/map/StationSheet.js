@@ -1,7 +1,8 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { useCallback } from 'react';
+import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme.js';
 import { useAlerts } from '../../hooks/useAlerts.js';
@@ -28,6 +29,16 @@ const StationSheet = ({ stop, height, onClose }) => {
   const { boards, connection } = useStopBoards([{ stop }]);
   useAlerts();
   useAnnouncement(`Showing ${stop.name}`);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
 
   return (
     <Sheet snapPoints={[height, '100%']} enablePanDownToClose onClose={onClose}>

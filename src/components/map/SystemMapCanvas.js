@@ -30,6 +30,7 @@ const SystemMapCanvas = ({ filters, selectedStop, riderPoint, ...canvasProps }) 
     busLines: busStops && busLines,
     busStops,
     selectedStop,
+    riderPoint,
     hasLineNames: true,
   });
 

@@ -19,19 +19,21 @@ const HAS_OUTAGE = isEqual('hasOutage', true);
 const getRadius = (base, perStrand) => ['+', base, ['*', perStrand, ['get', 'strandCount']]];
 
 /** Labels avoid symbols and not circles, so an invisible letter keeps them off each marker. */
-const MARKER_CLEARANCE_LAYER = {
-  id: 'station-clearance',
+const createClearanceLayer = ({ padding, ...layer }) => ({
+  ...layer,
   type: 'symbol',
-  minzoom: 11,
   layout: {
     'text-field': 'o',
     'text-font': toLiteral([MAP_FONTS.regular]),
     'text-size': 5,
-    'text-padding': 0,
+    'text-padding': padding,
     'text-allow-overlap': true,
   },
   paint: { 'text-opacity': 0 },
-};
+});
+
+/** Moves labels out from under the rider's marker, which is a view above the map. */
+export const RIDER_LAYERS = [createClearanceLayer({ id: 'rider-clearance', padding: 6 })];
 
 function createOutageLayers(theme) {
   const { tooLate, onPrimary } = theme.colors;
@@ -98,7 +100,7 @@ export function createStationLayers({ selectedStopId }, theme) {
         'text-radial-offset': ['case', HAS_OUTAGE, 1.2, getRadius(0.6, 0.12)],
       },
     }),
-    MARKER_CLEARANCE_LAYER,
+    createClearanceLayer({ id: 'station-clearance', minzoom: 11, padding: 0 }),
     ...createOutageLayers(theme),
   ];
 }

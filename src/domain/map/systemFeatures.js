@@ -47,7 +47,7 @@ export function createBusLineData(busLines, catalog) {
 }
 
 /** Returns where a stop is drawn: a station sits on its line. */
-export const getStopCoordinate = (systemMap, stop) =>
+const getStopCoordinate = (systemMap, stop) =>
   systemMap.stations[stop.id]?.coordinate ?? toCoordinate(stop);
 
 /** A station's position on the map already says what a suffix such as "(O'Hare Branch)" does. */
@@ -89,3 +89,6 @@ export function createSelectedStopData(systemMap, stop) {
   const properties = { name: getStopLabel(stop), isEastWest, rank: 0 };
   return createCollection([createFeature('Point', getStopCoordinate(systemMap, stop), properties)]);
 }
+
+export const createRiderData = (point) =>
+  createCollection([createFeature('Point', toCoordinate(point))]);

@@ -12,6 +12,7 @@ import {
   createBusStopLayers,
   createSelectedStopLayers,
   createStationLayers,
+  RIDER_LAYERS,
 } from '../stopLayers.js';
 import { describeRide, layOutTrip } from '../tripGeometry.js';
 import { createTripOverlays } from '../tripOverlays.js';
@@ -35,6 +36,7 @@ function createCompleteStyle(theme) {
     ...createRailLineLayers({ routes: catalog.routes, modes: ALL_MODES, hasNames: true }, theme),
     ...createBusStopLayers({ isVisible: true }, theme),
     ...createStationLayers({ selectedStopId: STOPS.belmont.id }, theme),
+    ...RIDER_LAYERS,
     ...createSelectedStopLayers(theme),
   ];
   return addOverlays(createMapStyle(theme.colors, URLS), [
