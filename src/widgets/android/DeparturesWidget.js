@@ -11,13 +11,14 @@ import WidgetText from './WidgetText.js';
 
 /** In dp. */
 const MIN_MEDIUM_WIDTH = 260;
-const MIN_LINE_HEIGHT = 38;
+const MIN_LINE_HEIGHTS = { small: 46, medium: 38 };
 
 /** Draws an entry's content from buildWidgetTimeline. The library calls it as a plain function: no hooks. */
 const DeparturesWidget = ({ content, width, height, palette }) => {
   const { notice, ageText } = content;
   const isSmall = width < MIN_MEDIUM_WIDTH;
-  const lineCount = Math.max(1, Math.floor((height - TOUCH_TARGET) / MIN_LINE_HEIGHT));
+  const lineHeight = isSmall ? MIN_LINE_HEIGHTS.small : MIN_LINE_HEIGHTS.medium;
+  const lineCount = Math.max(1, Math.floor((height - TOUCH_TARGET) / lineHeight));
   const lines = listWidgetLines(content, isSmall).slice(0, lineCount);
   const title = isSmall && !notice ? content.firstStop.stopName : content.title;
 

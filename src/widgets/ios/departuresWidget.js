@@ -141,9 +141,13 @@ const DeparturesLayout = (props, environment) => {
         (stop.rows.length > 0
           ? stop.rows.map((row) => renderMediumRow(row, stop))
           : [renderMessage(stop.stopName, stop.emptyText)]
-        ).map((row) => <Link destination={stop.url}>{row}</Link>),
+        ).map((row, index) => (
+          <Link key={stop.url + index} destination={stop.url}>
+            {row}
+          </Link>
+        )),
       )
-      .flatMap((link, index) => (index === 0 ? [link] : [<Divider />, link]));
+      .flatMap((link, index) => (index === 0 ? [link] : [<Divider key={index} />, link]));
 
   const renderBody = () => {
     if (props.notice) return renderMessage(props.notice.title, props.notice.message);
