@@ -5,9 +5,11 @@ import {
   getPicker,
   getTrip,
   getTripBar,
+  getTripSummary,
   openPicker,
   RIDES,
   startRide,
+  waitForTripSheet,
 } from './support/tripSteps.js';
 
 /** Advances until the trip is no longer active, and resolves to passedSequence at each step. */
@@ -20,6 +22,16 @@ async function rideToEnd(app, scenario, stepMs) {
   }
   await scenario.advanceUntil(isFinished, { stepMs });
   return passedSequences;
+}
+
+/** Drags down by distance pixels, or up when it is negative, from the middle of locator. */
+async function dragVertically(locator, distance) {
+  const { mouse } = locator.page();
+  const { x, y, width, height } = await locator.boundingBox();
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2, y + height / 2 + distance, { steps: 10 });
+  await mouse.up();
 }
 
 const sortAscending = (numbers) => numbers.toSorted((first, second) => first - second);
@@ -137,4 +149,34 @@ test('an upcoming stop opens Stop Detail, and the map returns afterwards', async
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('img', { name: /^Map of your ride/ })).toBeVisible();
+});
+
+test('dragging the sheet up expands it', async ({ app, page }) => {
+  await startRide(app, RIDES.redLine);
+
+  await dragVertically(getTripSummary(page), -260);
+
+  await expect(getTripSummary(page)).toHaveAttribute('aria-expanded', 'true');
+});
+
+test('dragging the sheet down leaves only the summary on screen', async ({ app, page }) => {
+  await startRide(app, RIDES.redLine);
+
+  await dragVertically(getTripSummary(page), 280);
+  await waitForTripSheet(page);
+
+  await expect(getTripSummary(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: /^Fullerton, / })).not.toBeInViewport();
+});
+
+test('dragging the picker down closes it without starting a trip', async ({ app, page }) => {
+  await app.open();
+  await openPicker(app, RIDES.redLine);
+  const stopRow = getPicker(page).getByRole('button', { name: /^Fullerton, / });
+  await stopRow.hover();
+
+  await dragVertically(stopRow, 420);
+
+  await expect(getPicker(page)).toBeHidden();
+  expect(await getTrip(app)).toBeNull();
 });

@@ -3,6 +3,7 @@ import { createAppShell } from '../../src/services/appShell.js';
 import PanelTheme from '../panel/PanelTheme.js';
 import PreviewLoader from '../preview/PreviewLoader.js';
 import DesktopPage from './DesktopPage.js';
+import { ignoreClicksAfterDrag } from './ignoreClicksAfterDrag.js';
 import PhoneScreen from './PhoneScreen.js';
 import { startPreview } from './startPreview.js';
 
@@ -18,6 +19,7 @@ function registerDesktopPage() {
 }
 
 function registerPhoneScreen() {
+  ignoreClicksAfterDrag();
   const pendingPreview = startPreview();
   registerRootComponent(() => (
     <PreviewLoader pendingPreview={pendingPreview}>

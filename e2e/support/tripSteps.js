@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+const SHEET_POLL_MS = 300;
+
 /** Each ride starts at `place`, on the first live time of the row whose chips match `chip`. */
 export const RIDES = {
   redLine: {
@@ -28,6 +30,20 @@ export const getTripSummary = (page) =>
 
 export const getTripBar = (page) => page.getByRole('button', { name: /^Your trip, / });
 
+/**
+ * Resolves to the top of the trip's summary once the sheet is at rest. To click a control that is
+ * still sliding in, Playwright scrolls the sheet's container, which a phone cannot do.
+ */
+export async function waitForTripSheet(page) {
+  let top;
+  await expect(async () => {
+    const previousTop = top;
+    top = (await getTripSummary(page).boundingBox()).y;
+    expect(top).toBe(previousTop);
+  }).toPass({ intervals: [SHEET_POLL_MS] });
+  return top;
+}
+
 export async function openPicker({ page }, { tab, chip }) {
   if (tab) await page.getByRole('tab', { name: tab }).click();
   await page.getByRole('button', { name: chip }).first().click();
@@ -41,6 +57,7 @@ export async function chooseStop(app, stopName) {
     .click();
   await expect(app.page.getByRole('button', { name: 'End trip' })).toBeVisible();
   await app.waitForRequests();
+  await waitForTripSheet(app.page);
 }
 
 /** Launches the app and follows a ride. Resolves to the stored trip. */
