@@ -9,20 +9,12 @@ import {
   STOP_IDS,
 } from '../support/alerts.js';
 import { expect, test } from '../support/fixtures.js';
+import { leaveUnanswered } from '../support/leaveUnanswered.js';
 import { RIDES, startRide } from '../support/tripSteps.js';
 
 const getStopLink = (stopId) => `catch312://stop/${stopId}`;
 const scrollIntoView = (locator) => () =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-
-/** Capturing every variant takes longer than the app's request timeout, so that is disabled too. */
-async function leaveUnanswered(page, url) {
-  const disableTimeout = () =>
-    void Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
-  await page.addInitScript(disableTimeout);
-  await page.evaluate(disableTimeout);
-  await page.route(url, () => {});
-}
 
 test('stop detail', async ({ app, page, scenario, captureScreen }) => {
   await scenario.addEvent({ type: 'elevatorOutage', stopId: STOP_IDS.fullerton });

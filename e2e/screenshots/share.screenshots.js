@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
+import { leaveUnanswered } from '../support/leaveUnanswered.js';
 import {
   advancePastStop,
   getTrip,
@@ -32,6 +33,14 @@ test('the sender’s view of a share', async ({ app, page, scenario, captureScre
   await getTripSummary(page).click();
   await expect(page.getByRole('button', { name: 'Stop sharing' })).toBeInViewport();
   await captureScreen('share-sender-expanded');
+});
+
+test('a shared trip while loading', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await leaveUnanswered(page, '**/v1/shares/*');
+  await app.openLink('catch312://share/AAAA1111');
+  await expect(page.getByLabel('Loading the shared trip')).toBeVisible();
+  await captureScreen('share-loading');
 });
 
 test('a wrong share code', async ({ app, page, captureScreen }) => {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../src/config/constants.js';
 import { expect, test } from '../support/fixtures.js';
+import { leaveUnanswered } from '../support/leaveUnanswered.js';
 import {
   advancePastStop,
   getPicker,
@@ -11,6 +12,14 @@ import {
 } from '../support/tripSteps.js';
 
 const REFRESH_MS = 30_000;
+const STOP_TIMES_URL = '**/v1/trips/*/stop-times';
+
+const answerTripNotFound = (route) =>
+  route.fulfill({
+    status: 404,
+    headers: { 'access-control-allow-origin': '*' },
+    json: { error: { code: 'trip_not_found', message: 'Unknown tripId' } },
+  });
 
 test('a Red Line trip from the picker to the arrival', async ({
   app,
@@ -68,6 +77,31 @@ test('the Alighting picker', async ({ app, page, scenario, captureScreen }) => {
   await app.setOnline(false);
   await openPicker(app, { chip: /^Red Line/ });
   await captureScreen('trip-picker-offline');
+});
+
+test('the Alighting picker while loading', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await leaveUnanswered(page, STOP_TIMES_URL);
+  await openPicker(app, RIDES.redLine);
+  await expect(page.getByLabel('Loading stops')).toBeVisible();
+  await captureScreen('trip-picker-loading');
+});
+
+test('the Alighting picker for an unknown trip', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await page.route(STOP_TIMES_URL, answerTripNotFound);
+  await openPicker(app, RIDES.redLine);
+  await expect(page.getByText('This trip can’t be followed')).toBeVisible();
+  await captureScreen('trip-picker-unknown');
+});
+
+test('a trip that leaves the timetable', async ({ app, page, scenario, captureScreen }) => {
+  await scenario.updateSettings({ hasEverydayAlerts: false });
+  await startRide(app, RIDES.redLine);
+  await page.route(STOP_TIMES_URL, answerTripNotFound);
+  await scenario.advanceTime(REFRESH_MS);
+  await expect(page.getByText(/no longer in the timetable/)).toBeVisible();
+  await captureScreen('trip-unlisted');
 });
 
 test('a bus trip with a detour that goes offline, is lost and ends', async ({
