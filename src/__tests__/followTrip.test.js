@@ -187,6 +187,25 @@ describe('Follow Trip', () => {
     });
   });
 
+  test('the camera follows the next train, though the rider had moved the map', async () => {
+    const { map } = (await renderFollowTrip({ handlers: createTwoTripHandlers() })).services;
+    act(() => map.drag());
+
+    await pressButton('Missed it? Follow the next train');
+
+    expect(map.getCamera()).not.toBeNull();
+  });
+
+  test('connections from a lost trip count from its last predicted time', async () => {
+    const { services } = await renderFollowTrip({ trip: { delayMinutes: 7 } });
+    act(() => services.network.state.set({ isOnline: false }));
+    await advanceTime(14 * MINUTE_MS);
+
+    await pressButton(/^Chicago, 8:30 AM/);
+
+    expect(screen.getByText(/You reach Chicago at 8:37/)).toBeOnTheScreen();
+  });
+
   test('the alighting stop can be changed with no network', async () => {
     const app = await renderFollowTrip();
     act(() => app.services.network.state.set({ isOnline: false }));

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../config/constants.js';
 import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
 import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
@@ -127,6 +128,14 @@ describe('the viewer', () => {
     expect(screen.getByText('4 stops to Chicago')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /End trip|Share/ })).toBeNull();
     expect(getLatestTrip(app)).toBeNull();
+  });
+
+  test('a cancellation is announced', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+    await renderLink(CODE, { cancelled: true });
+
+    expect(announce).toHaveBeenCalledWith('This train is cancelled');
   });
 
   test('a pasted message opens the trip', async () => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../config/constants.js';
 
 export const LOST_AFTER_MS = 5 * MINUTE_MS;
-export const END_AFTER_ARRIVAL_MS = 30 * MINUTE_MS;
+const END_AFTER_ARRIVAL_MS = 30 * MINUTE_MS;
 
 /** The passedSequence of a trip that has passed no stop. */
 const NO_SEQUENCE = -1;

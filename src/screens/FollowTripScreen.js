@@ -59,6 +59,8 @@ const FollowTripScreen = ({ navigation }) => {
 
   return (
     <TripView
+      // Another vehicle starts with the camera following it and the sheet at its summary.
+      key={trip.tripId}
       trip={trip}
       progress={progress}
       summary={describeTrip(progress, now)}

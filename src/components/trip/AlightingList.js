@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
+import { STOP_LIST_WINDOW_SIZE } from '../../config/trip.js';
 import { canAlightAt, findUsualStopTime, getOnwardStopTimes } from '../../domain/alighting.js';
 import { getExpectedTime } from '../../domain/tripState.js';
 import { selectRecentRides } from '../../store/trip/tripSlice.js';
@@ -72,6 +73,7 @@ const AlightingList = ({ route, update, boardStopTime, header, onChoose }) => {
       keyExtractor={({ sequence }) => String(sequence)}
       renderItem={renderStopTime}
       initialNumToRender={16}
+      windowSize={STOP_LIST_WINDOW_SIZE}
       ListHeaderComponent={
         <>
           {header}

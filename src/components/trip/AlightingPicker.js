@@ -48,6 +48,7 @@ const AlightingPicker = ({ departure }) => {
     <DepartureSummary
       departure={{ ...departure, cancelled, predictedAt, realtime: predictedAt !== null }}
       hasDeparted={boardStopTime?.passed}
+      isUnlisted={update === null}
     />
   );
 

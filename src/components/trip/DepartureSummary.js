@@ -14,8 +14,8 @@ import TimeChip from '../board/TimeChip.js';
 import AppText from '../common/AppText.js';
 import RouteBadge from '../common/RouteBadge.js';
 
-/** The departure that the Alighting picker is about. */
-const DepartureSummary = ({ departure, hasDeparted }) => {
+/** The departure that the Alighting picker is about. isUnlisted: the server no longer has its trip. */
+const DepartureSummary = ({ departure, hasDeparted, isUnlisted }) => {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const now = useNow();
@@ -45,7 +45,7 @@ const DepartureSummary = ({ departure, hasDeparted }) => {
           </AppText>
         </View>
       </View>
-      {!hasDeparted && (
+      {!hasDeparted && !isUnlisted && (
         <TimeChip
           time={time}
           label={getSpokenTime(time, route)}

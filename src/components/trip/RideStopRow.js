@@ -16,8 +16,11 @@ const RideStopRow = ({ stop, progress, boardNote, hasStopAlert }) => {
   const isBoardStop = stop === boardStop;
   const nextNote =
     phase === 'riding' && stop === nextStop && (isEstimated ? 'Probably next' : 'Next');
+  // A lost trip lists scheduled times, but a connection must allow for its last known delay.
   const connection =
-    isBoardStop || stop.skipped ? undefined : { fromStopId: stop.stopId, arrivesAt: stop.time };
+    isBoardStop || stop.skipped
+      ? undefined
+      : { fromStopId: stop.stopId, arrivesAt: stop.expectedAt };
 
   return (
     <StopTimeRow

@@ -6,7 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useSelector } from 'react-redux';
 import { getTripProgress } from '../../domain/tripProgress.js';
 import { isTripInProgress } from '../../domain/tripState.js';
-import { describeSharedTrip } from '../../domain/tripText.js';
+import { describeSharedTrip, hasArrivalTime } from '../../domain/tripText.js';
 import { useAlerts } from '../../hooks/useAlerts.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -41,6 +41,13 @@ function describeOutcome({ phase, alightStop }) {
   };
 }
 
+/** Returns the next stop or a disruption. The viewer has no choice to make, so none is offered. */
+function getAnnouncement(progress, now) {
+  const { title, detail } = describeSharedTrip(progress, now);
+  if (!hasArrivalTime(progress)) return title;
+  return progress.phase === 'riding' ? detail : null;
+}
+
 /** Another rider's trip, read-only. */
 const SharedTrip = ({ code }) => {
   const navigation = useNavigation();
@@ -51,11 +58,7 @@ const SharedTrip = ({ code }) => {
   const isInProgress = status === 'shared' && isTripInProgress(trip);
   const outcome = progress && !isInProgress && describeOutcome(progress);
   useAlerts();
-  useAnnouncement(
-    outcome
-      ? outcome.title
-      : progress?.phase === 'riding' && describeSharedTrip(progress, now).detail,
-  );
+  useAnnouncement(outcome ? outcome.title : progress && getAnnouncement(progress, now));
 
   if (isInProgress) {
     return (

@@ -5,6 +5,7 @@ import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, TOUCH_TARGET } from '../../config/theme.js';
+import { STOP_LIST_WINDOW_SIZE } from '../../config/trip.js';
 import { createUseStyles, useTheme } from '../../hooks/useTheme.js';
 import BackButton from '../common/BackButton.js';
 import Sheet from '../common/Sheet.js';
@@ -31,8 +32,8 @@ function useSnapPoints() {
 }
 
 /**
- * A trip on the map, under a sheet with its `summary` ({ title, detail }), then `children`, `stops` and `footer`. It
- * serves the rider's own trip and a shared one.
+ * A trip on the map, under a sheet with its `summary` ({ title, detail }), then `children`, `stops`
+ * and `footer`. It serves the rider's own trip and a shared one.
  */
 const TripView = ({ trip, progress, summary, stops, renderStop, footer, children }) => {
   const styles = useStyles();
@@ -76,6 +77,7 @@ const TripView = ({ trip, progress, summary, stops, renderStop, footer, children
           data={stops}
           keyExtractor={({ sequence }) => String(sequence)}
           renderItem={({ item }) => renderStop(item)}
+          windowSize={STOP_LIST_WINDOW_SIZE}
           ListHeaderComponent={
             <View style={styles.summary}>
               <TripHeader
