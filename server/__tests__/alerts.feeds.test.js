@@ -19,7 +19,7 @@ async function serveRecording({ feedPath, recording, time, env }) {
 const getOutageStopIds = (alerts) =>
   alerts
     .filter(({ effect }) => effect === 'elevator_outage')
-    .map(({ stopIds, routeIds }) => [...stopIds, ...routeIds].join())
+    .map(({ stopIds, routeIds }) => [...stopIds, ...routeIds].sort().join())
     .sort();
 
 const findMarkup = (alerts) =>
@@ -131,7 +131,8 @@ describe('Metra’s 12 alerts of 2025-10-20', () => {
     expect(getOutageStopIds(served.alerts)).toEqual([
       'metra:103RD-UP',
       'metra:115TH-BEV',
-      'metra:47TH-UP',
+      // The five stations that the ground loading notice lists.
+      'metra:18TH-UP,metra:27TH-UP,metra:47TH-UP,metra:MCCORMICK,metra:MUSEUM',
       'metra:MILLENNIUM',
       'metra:PINGREE',
     ]);

@@ -117,6 +117,17 @@ test('Metra’s copies for each line are merged', async () => {
   ]);
 });
 
+test('detours that share a summary and differ in their streets are not merged', async () => {
+  const alerts = await publishAlerts(await startTestServer(), {
+    cta: [
+      createCtaAlert({ services: ['B9'], FullDescription: 'Buses use Damen.' }),
+      createCtaAlert({ AlertId: '2', services: ['B50'], FullDescription: 'Buses use Western.' }),
+    ],
+  });
+
+  expect(alerts.map(({ body }) => body)).toEqual(['Buses use Damen.', 'Buses use Western.']);
+});
+
 test('outages with the same text at two stations are not merged', async () => {
   const outage = { Impact: 'Elevator Status', Headline: 'Elevator at Western Out of Service' };
 

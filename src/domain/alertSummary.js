@@ -80,7 +80,8 @@ export function summarizeAlert(alert, catalog, preferredRouteIds = []) {
   if (isOutage(alert)) {
     const station = catalog.getStop(alert.stopIds[0]);
     if (!station) return { title: alert.header, detail: '' };
-    return { title: getOutageTitle(alert), detail: `at ${station.name}` };
+    const location = alert.stopIds.length > 1 ? `${alert.stopIds.length} stations` : station.name;
+    return { title: getOutageTitle(alert), detail: `at ${location}` };
   }
   return {
     title: getDisruptionTitle(alert, catalog, preferredRouteIds),

@@ -1,8 +1,18 @@
 const getUnion = (first, second) => [...new Set([...first, ...second])];
 
-/** Outages at two stations of the same name can have the same text, so the stops are in the key. */
-const getDuplicateKey = ({ effect, header, summary, stopIds, modes }) =>
-  JSON.stringify([effect, header, summary, stopIds.toSorted(), modes]);
+/**
+ * Outages at two stations of the same name can have the same text, so the stops are in the key.
+ * Detours for one event can share a summary while each body lists its own route's streets.
+ */
+const getDuplicateKey = ({ effect, header, summary, body, stopIds, modes }) =>
+  JSON.stringify([
+    effect,
+    header,
+    summary,
+    effect === 'detour' ? body : null,
+    stopIds.toSorted(),
+    modes,
+  ]);
 
 const mergePair = (first, second) => ({
   ...first,

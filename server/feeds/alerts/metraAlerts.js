@@ -1,7 +1,7 @@
 import GtfsRealtimeBindings from 'gtfs-realtime-bindings';
 import { getMetraRequest } from '../metra.js';
 import { decodeEntity, getInstant, readFeedMessage } from '../realtimeFeed.js';
-import { findNamedStationId } from './metraStations.js';
+import { findNamedStationIds } from './metraStations.js';
 import { announcesRepair, toPlainText, toSingleLine, toWebUrl } from './noticeText.js';
 
 const { DETOUR, SIGNIFICANT_DELAYS } = GtfsRealtimeBindings.transit_realtime.Alert.Effect;
@@ -13,6 +13,7 @@ const DELAY_TEXT_PATTERN =
   /\b(?:delayed|min(?:ute)?s? (?:late|behind)|(?:running|operating) late|behind schedule)\b/i;
 const ACCESS_PATTERN =
   /\b(?:elevators?|ramps?|wheelchairs?|ADA|accessible|accessibility)\b(?! (?:accessible )?parking)/i;
+const ACCESS_FACILITY_PATTERN = /\b(?:elevators?|ramps?|access(?:ibility)?)\b/i;
 const FACILITY_PATTERN = /\b(?:station|parking|platform|stair|elevator)/i;
 
 /** "Metra Alert UP-N - " repeats the route, and would keep each line's copy from merging. */
@@ -73,18 +74,25 @@ function parseEntry(encodedEntity, now) {
   };
 }
 
+/** A delay can mention a wheelchair lift, so only a facility in its header makes it an outage. */
+function reportsOutage({ effect, header, body }) {
+  if (announcesRepair(header)) return false;
+  return effect === 'other'
+    ? ACCESS_PATTERN.test(`${header} ${body}`)
+    : ACCESS_FACILITY_PATTERN.test(header);
+}
+
 /**
  * Attaches a notice about a station to the one in its header; its description names alternatives.
  * A notice about step-free access becomes that station's outage. With no match, nothing changes.
  */
 function attachStation(alert, timetable) {
-  const { effect, header, body, routeIds } = alert;
-  const accessText = effect === 'other' ? `${header} ${body}` : header;
-  const isOutage = ACCESS_PATTERN.test(accessText) && !announcesRepair(header);
+  const { effect, header, routeIds } = alert;
+  const isOutage = reportsOutage(alert);
   if (!isOutage && !(effect === 'other' && FACILITY_PATTERN.test(header))) return alert;
 
-  const namedStopId = timetable && findNamedStationId(timetable, header, routeIds);
-  const stopIds = alert.stopIds.length === 0 && namedStopId ? [namedStopId] : alert.stopIds;
+  const namedStopIds = timetable ? findNamedStationIds(timetable, header, routeIds) : [];
+  const stopIds = alert.stopIds.length > 0 ? alert.stopIds : namedStopIds;
   if (stopIds.length === 0) return alert;
   const outageFields = isOutage ? { effect: 'elevator_outage', routeIds: [] } : {};
   return { ...alert, ...outageFields, stopIds, modes: null };

@@ -2,6 +2,8 @@ import { compile } from 'html-to-text';
 
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 const MARKUP_PATTERN = /<\/?[a-z][^>]*>/i;
+const REPAIR_PATTERN = /\b(?:back in|returned to) service\b|\brestored\b/i;
+const PENDING_REPAIR_PATTERN = /\b(?:out|closed|until|expected|estimated|will|be|being|not)\b/i;
 
 const convertHtml = compile({
   wordwrap: false,
@@ -43,4 +45,4 @@ export function toWebUrl(text) {
 
 /** Both agencies also announce the end of an outage, with the outage's keywords. */
 export const announcesRepair = (header) =>
-  /\b(back in|returned to) service\b|\brestored\b/i.test(header);
+  REPAIR_PATTERN.test(header) && !PENDING_REPAIR_PATTERN.test(header);

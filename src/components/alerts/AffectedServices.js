@@ -20,10 +20,9 @@ const AffectedServices = ({ alert }) => {
   const routes = alert.routeIds.map(catalog.getRoute);
   const systemNames = isSystemWide(alert) ? getSystemNames(alert) : [];
   const stops = alert.stopIds.flatMap((stopId) => catalog.getStop(stopId) ?? []);
-  const alternatives =
-    isOutage(alert) && stops.length > 0
-      ? findStepFreeAlternatives({ catalog, stop: stops[0], outages })
-      : [];
+  const alternatives = isOutage(alert)
+    ? [...new Set(stops.flatMap((stop) => findStepFreeAlternatives({ catalog, stop, outages })))]
+    : [];
 
   return (
     <>

@@ -75,6 +75,14 @@ test.each([
   expect(getText({ effect: 'elevator_outage', header, stopIds: [stopId] })).toBe(expectedText);
 });
 
+test('an outage at several stations gives their count', () => {
+  const stopIds = [STOPS.belmont.id, STOPS.fullerton.id];
+
+  expect(getText({ effect: 'elevator_outage', header: 'Ramps closed', stopIds })).toBe(
+    'Step-free access limited at 2 stations',
+  );
+});
+
 test.each([
   ['The 95th- bound platform elevator at Grand is out.', 'to the 95th-bound platform'],
   ['The elevator at the Adams-Jackson entrance is out.', 'at the Adams-Jackson entrance'],

@@ -43,6 +43,8 @@ test.each([
   ['Trains rerouted', '', 'detour'],
   ['Platform work', 'Work ends in late 2027.', 'other'],
   ['Train 312 delayed at Ravinia', 'Crews helped a rider in a wheelchair.', 'delay'],
+  ['Train 312 delayed at Ravinia by ADA boarding', '', 'delay'],
+  ['Ravinia elevator will not operate', '', 'elevator_outage'],
   ['Ravinia parking lot work', 'Some accessible parking spaces have moved.', 'other'],
   ['Ravinia elevator back in service', '', 'other'],
   ['Ravinia station construction', 'The station is not ADA accessible.', 'elevator_outage'],
@@ -58,8 +60,22 @@ test.each([
   ['Davis Street Station elevator out', 'metra:EVANSTON'],
   ['Kenosha-bound elevator out at Evanston', 'metra:EVANSTON'],
   ['Lake Forest elevator out, use Ravinia', 'metra:LKFOREST'],
+  ['Elevator from street to platform out at Ravinia', 'metra:RAVINIA'],
+  ['Ravinia ramp closed for trains from Kenosha to Evanston', 'metra:RAVINIA'],
+  ['Ravinia ramp closed, shuttle from Ravinia to Evanston', 'metra:RAVINIA'],
 ])('"%s" is an outage at %s', (header, expectedStopId) => {
   expect(parseAlert({ header }).stopIds).toEqual([expectedStopId]);
+});
+
+test.each([
+  'No ADA boarding from Lake Forest to Ravinia',
+  'Ramps closed between Ravinia and Lake Forest',
+])('"%s" is an outage at every station of that span', (header) => {
+  expect(parseAlert({ header }).stopIds.toSorted()).toEqual([
+    'metra:LKFOREST',
+    'metra:RAVINIA',
+    'metra:RAVINIAPARK',
+  ]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { toPlainText, toWebUrl } from '../noticeText.js';
+import { announcesRepair, toPlainText, toWebUrl } from '../noticeText.js';
 
 test.each([
   ['paragraphs and breaks', '<p>One<br />\r\nTwo</p>\r\n<p>Three</p>', 'One\nTwo\n\nThree'],
@@ -24,4 +24,13 @@ test.each([
   ['', null],
 ])('toWebUrl("%s") is %s', (text, expectedUrl) => {
   expect(toWebUrl(text)).toBe(expectedUrl);
+});
+
+test.each([
+  ['Elevator at Davis Back in Service', true],
+  ['ADA access restored at Lisle', true],
+  ['Elevator at Davis Out of Service, Back in Service Friday', false],
+  ['ADA access at Lisle will be restored in May', false],
+])('announcesRepair("%s") is %s', (header, expectedResult) => {
+  expect(announcesRepair(header)).toBe(expectedResult);
 });
