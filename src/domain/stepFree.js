@@ -1,14 +1,15 @@
 import { getDistanceMeters } from '../utils/geometry.js';
 
-const MAX_ALTERNATIVE_COUNT = 2;
+const NEAREST_STATION_COUNT = 2;
 
 /**
- * Returns the nearest step-free stations that share a line with `stop` and have no outage.
+ * Returns the step-free stations with no outage to use instead of `stop`, nearest first: the two
+ * nearest that share a line with it, and the nearest on each of its lines that those do not serve.
  * `outages` is a Map keyed by stopId. With routeId, only stations of that line qualify.
  */
 export function findStepFreeAlternatives({ catalog, stop, outages, routeId }) {
   const routeIds = routeId ? [routeId] : stop.routeIds;
-  return catalog.stations
+  const candidates = catalog.stations
     .filter(
       (station) =>
         station.id !== stop.id &&
@@ -16,6 +17,11 @@ export function findStepFreeAlternatives({ catalog, stop, outages, routeId }) {
         !outages.has(station.id) &&
         station.routeIds.some((stationRouteId) => routeIds.includes(stationRouteId)),
     )
-    .sort((a, b) => getDistanceMeters(stop, a) - getDistanceMeters(stop, b))
-    .slice(0, MAX_ALTERNATIVE_COUNT);
+    .sort((a, b) => getDistanceMeters(stop, a) - getDistanceMeters(stop, b));
+  const nearestOnEachLine = routeIds.map((id) =>
+    candidates.find((station) => station.routeIds.includes(id)),
+  );
+  return candidates.filter(
+    (station, index) => index < NEAREST_STATION_COUNT || nearestOnEachLine.includes(station),
+  );
 }
