@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BOARD_REFRESH_MS, MINUTE_MS } from '../config/constants.js';
+import { pressControl } from './support/controls.js';
 import { createFavoriteAction, getListedStopNames } from './support/favorites.js';
 import { createAlert, createDeparture, getTimeAfterStart } from './support/records.js';
 import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
@@ -137,6 +138,15 @@ describe('the list', () => {
       'Elevator out at Belmont',
       '8 detour at Clark & Addison',
     ]);
+  });
+
+  test('the Guide leads to it', async () => {
+    await renderAlerts([createAlert({ routeIds: ['cta:8'] })]);
+    await pressControl('tab', 'Guide');
+
+    await pressButton(/^Service alerts/);
+
+    expect(screen.getByText('8 detour at Clark & Addison')).toBeOnTheScreen();
   });
 
   test('a failed first load offers a retry', async () => {

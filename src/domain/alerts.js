@@ -15,7 +15,7 @@ export const isOutage = ({ effect }) => effect === 'elevator_outage';
 export const isSystemWide = ({ routeIds, stopIds }) => routeIds.length + stopIds.length === 0;
 
 /** A scope is { stopIds, routeIds }: what a board, a stop or the rider's favorites cover. */
-export const isInScope = (alert, { stopIds, routeIds }) =>
+const isInScope = (alert, { stopIds, routeIds }) =>
   alert.stopIds.some((stopId) => stopIds.includes(stopId)) ||
   (!isOutage(alert) && alert.routeIds.some((routeId) => routeIds.includes(routeId)));
 
@@ -31,7 +31,7 @@ const compareNewestFirst = (a, b) =>
   Date.parse(b.activeFrom) - Date.parse(a.activeFrom) || a.id.localeCompare(b.id);
 
 /** Orders alerts that affect a favorite first, then by newest start. */
-export function sortAlerts(alerts, favoritesScope) {
+function sortAlerts(alerts, favoritesScope) {
   const getRank = (alert) => (isInScope(alert, favoritesScope) ? 0 : 1);
   return [...alerts].sort((a, b) => getRank(a) - getRank(b) || compareNewestFirst(a, b));
 }

@@ -1,5 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -12,6 +13,12 @@ import SystemMapPreview from '../components/map/SystemMapPreview.js';
 import { INDEPENDENCE_STATEMENT } from '../config/constants.js';
 
 const TOPICS = [
+  {
+    routeName: 'Alerts',
+    icon: Megaphone,
+    title: 'Service alerts',
+    subtitle: 'Delays, detours and elevator outages',
+  },
   { routeName: 'Fares', icon: Ticket, title: 'Fares', subtitle: 'CTA and Metra fares and passes' },
   {
     routeName: 'HowToPay',
