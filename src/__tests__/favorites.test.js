@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectFavorites } from '../store/alerts/favoritesSlice.js';
 import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
 import { PREMIUM_ACTION } from './support/alarmRecords.js';
+import { pressControl } from './support/controls.js';
 import { createFavoriteAction, getFavoriteNames, getListedStopNames } from './support/favorites.js';
 import { createDeparture } from './support/records.js';
 import { flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
@@ -156,6 +157,17 @@ describe('after a lapse with five favorites', () => {
     await runAction('Fullerton', 'remove');
 
     expect(getFavoriteNames(app)).toEqual(['Belmont', 'Clark & Belmont', 'Ogilvie', 'Lake']);
+  });
+
+  test('a favorite that is unchecked in its stop’s options can be restored', async () => {
+    const app = await renderLapse();
+    await openStop(app, belmont);
+    await pressButton('Edit favorite');
+    await pressControl('checkbox', 'Whole stop');
+
+    await pressButton('Undo');
+
+    expect(getFavoriteNames(app)).toHaveLength(5);
   });
 
   test('adding is blocked', async () => {

@@ -23,7 +23,7 @@ export function useFavoritesScope() {
 }
 
 /**
- * Returns a function of { stopId, routeId } that adds or removes that favorite. A sheet turns
+ * Returns a function of { stopId, routeId } that adds or removes that favorite. A sheet can turn
  * offersUndo off, because the toast would cover its rows.
  */
 export function useFavoriteToggle({ onLimitReached, offersUndo = true }) {

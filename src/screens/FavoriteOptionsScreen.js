@@ -19,7 +19,8 @@ const FavoriteOptionsScreen = ({ navigation, route: { params } }) => {
   const limit = useFavoriteLimit();
   const toggleFavorite = useFavoriteToggle({
     onLimitReached: () => navigation.replace('FavoriteLimit'),
-    offersUndo: false,
+    // Over the limit, after a lapse, a second tap cannot add the favorite back.
+    offersUndo: favorites.length > limit,
   });
   const stop = catalog.getStop(params.stopId);
 

@@ -5,6 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
+import { PREMIUM_FAVORITE_LIMIT } from '../../domain/favorites.js';
 
 /** `id` is the Premium route's `feature` parameter, and `headline` answers a tap on the locked feature. */
 export const PREMIUM_FEATURES = [
@@ -39,9 +40,9 @@ export const PREMIUM_FEATURES = [
   {
     id: 'favorites',
     icon: Star,
-    title: 'Up to 10 favorites',
+    title: `Up to ${PREMIUM_FAVORITE_LIMIT} favorites`,
     description: 'Room for every stop in your week',
-    headline: 'Keep up to 10 favorites with Premium',
+    headline: `Keep up to ${PREMIUM_FAVORITE_LIMIT} favorites with Premium`,
   },
   {
     id: 'sharing',
