@@ -62,10 +62,9 @@ test('alerts stay listed while CTA’s feed fails', async ({ app, page, scenario
   await app.open({ link: 'catch312://alerts' });
   await scenario.addEvent({ type: 'feedOutage', agencyId: 'cta', fault: 'serverError' });
 
-  await scenario.advanceUntil(() => page.getByText('CTA alerts aren’t updating.').isVisible(), {
-    limitMs: 5 * MINUTE_MS,
-  });
+  await scenario.advanceTime(5 * MINUTE_MS);
 
+  await expect(page.getByText('CTA alerts aren’t updating.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^22 detour/ })).toBeVisible();
 });
 

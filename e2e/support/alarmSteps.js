@@ -1,13 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { seedFavorites } from './alerts.js';
+
 export const BELMONT_LINK = 'catch312://stop/cta:41320';
 
 export const NOTIFICATIONS_ALLOWED = { notifications: { permission: 'granted' } };
 
 export const getChoice = (page, name) => page.getByRole('radio', { name, exact: true });
-
-export const getDepartureChoices = (page) =>
-  page.getByRole('radiogroup', { name: /^Departures / }).getByRole('radio');
 
 export async function openAlarmEditor(app, stopLink) {
   await app.openLink(stopLink);
@@ -25,9 +24,4 @@ export async function saveAlarm(app, choiceNames = []) {
   await app.waitForRequests();
 }
 
-/** Adds a stop to the favorites through the store. */
-export const addFavorite = (app, stopId, stopName) =>
-  app.page.evaluate(
-    (payload) => window.preview.store.dispatch({ type: 'favorites/favoriteAdded', payload }),
-    { id: stopId, stopId, stopName, routeId: null, createdAt: '2027-01-13T14:00:00.000Z' },
-  );
+export const addFavorite = (app, stopId, stopName) => seedFavorites(app, [{ stopId, stopName }]);

@@ -8,7 +8,11 @@ export function createScenario({ control, clock, url }, devices) {
     return state;
   }
 
-  const advanceTime = (ms) => applyChange(control.advanceClock(ms), ms);
+  async function advanceTime(ms) {
+    // A response that arrived after the jump would count as fresh, and its poll would be skipped.
+    await Promise.all(devices.map((device) => device.waitForRequests()));
+    return applyChange(control.advanceClock(ms), ms);
+  }
 
   async function fetchJson(path) {
     const response = await fetch(`${url}${path}`);
