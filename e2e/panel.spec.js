@@ -37,6 +37,14 @@ test('an injected detour shows on the board until it is removed', async ({ page,
   await expect(phone.getByText('77 detour')).toBeHidden();
 });
 
+test('a pushed detour shows on the board', async ({ page, phone }) => {
+  await choose(page, 'Phone');
+
+  await page.getByRole('button', { name: 'Push a detour message' }).click();
+
+  await expect(phone.getByText(/Line detour/)).toBeVisible({ timeout: 10_000 });
+});
+
 test('the app accepts the fixed records of the stand-in API', async ({ page, phone }) => {
   await choose(page, 'Network');
 

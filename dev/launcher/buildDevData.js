@@ -23,6 +23,7 @@ const INPUT_PATHS = [
   'src/config/map.js',
   'src/domain/map',
   'src/domain/stopList.js',
+  'src/utils',
 ];
 
 const getSources = (env) => ({

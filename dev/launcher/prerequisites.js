@@ -39,7 +39,9 @@ export function checkSources(env) {
   }
   for (const name of ['CTA_GTFS_SOURCE', 'METRA_GTFS_SOURCE', 'BASEMAP_SOURCES']) {
     const sources = (env[name] ?? '').split(',').map((source) => source.trim());
-    const missingPath = sources.find((s) => s && !/^https?:\/\//.test(s) && !existsSync(s));
+    const missingPath = sources.find(
+      (source) => source && !/^https?:\/\//.test(source) && !existsSync(source),
+    );
     if (missingPath) throw new PrerequisiteError(`${name}: no such file: ${missingPath}`);
   }
 }

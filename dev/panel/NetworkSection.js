@@ -1,9 +1,10 @@
 import Card from '../../src/components/common/Card.js';
 import Chip from '../../src/components/common/Chip.js';
+import { AGENCY_NAMES } from '../../src/domain/alertText.js';
 import ChipGroup from './ChipGroup.js';
 import ChoiceGroup from './ChoiceGroup.js';
 import FakeSwitch from './FakeSwitch.js';
-import { AGENCY_NAMES, API_MODE_NAMES, FEED_FAULT_NAMES } from './scenarioText.js';
+import { API_MODE_NAMES, FEED_FAULT_NAMES } from './scenarioText.js';
 
 const NetworkSection = ({ preview, scenario }) => (
   <Card isList>

@@ -3,6 +3,7 @@ import Chip from '../../src/components/common/Chip.js';
 import ChipGroup from './ChipGroup.js';
 import FakeChoice from './FakeChoice.js';
 import FakeSwitch from './FakeSwitch.js';
+import { useRiderSurroundings } from './useRiderSurroundings.js';
 
 const NOTIFICATION_OPTIONS = { undetermined: 'Not asked', granted: 'Allowed', denied: 'Denied' };
 
@@ -28,8 +29,9 @@ const CAPABILITIES = [
   { title: 'Free storage', fakeName: 'files', field: 'hasFreeSpace' },
 ];
 
-const PhoneSection = ({ preview }) => {
+const PhoneSection = ({ preview, scenario }) => {
   const { services } = preview;
+  const { routes, trip } = useRiderSurroundings(preview);
 
   return (
     <Card isList>
@@ -39,7 +41,7 @@ const PhoneSection = ({ preview }) => {
         <Chip text="Run background tasks" onPress={preview.runBackgroundTasks} />
         <Chip
           text="Push a detour message"
-          onPress={() => services.push.state.set({ message: { type: 'detour' } })}
+          onPress={() => scenario.pushDetour(trip?.routeId ?? routes[0].id)}
         />
       </ChipGroup>
       <FakeSwitch fake={services.lifecycle} field="isForeground" title="In the foreground" />

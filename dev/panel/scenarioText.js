@@ -1,3 +1,5 @@
+import { AGENCY_NAMES } from '../../src/domain/alertText.js';
+
 export const API_MODE_NAMES = {
   server: 'Real server',
   fixed: 'Fixed JSON',
@@ -6,8 +8,6 @@ export const API_MODE_NAMES = {
   serverError: '500',
   unreachable: 'Unreachable',
 };
-
-export const AGENCY_NAMES = { cta: 'CTA', metra: 'Metra' };
 
 export const FEED_FAULT_NAMES = {
   frozen: 'Frozen',

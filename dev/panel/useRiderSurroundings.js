@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { NEARBY_RADIUS_METERS } from '../../src/domain/nearbySet.js';
 import { getStopCatalog } from '../../src/store/stopCatalog.js';
 import { selectFollowedTrip } from '../../src/store/trip/tripSlice.js';
 import { getDistanceMeters } from '../../src/utils/geometry.js';
 import { DEFAULT_PLACE_ID, PLACES } from '../sample/places.js';
 import { useAppState, useFakeState } from './useFakeState.js';
 
-const NEARBY_RADIUS_METERS = 800;
 const MAX_ROUTE_COUNT = 9;
 const STATION_COUNT = 3;
 
@@ -35,5 +35,5 @@ export function useRiderSurroundings(preview) {
     };
   }, [alightStopId, catalog, point]);
 
-  return { ...nearby, trip, catalog };
+  return { ...nearby, trip };
 }

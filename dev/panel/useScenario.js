@@ -28,13 +28,13 @@ export function useScenario(preview) {
     return () => clearInterval(timer);
   }, [control, preview]);
 
-  /** Awaits a call of `control`, then lets the app see its effect at once. */
-  async function applyChange(pendingState) {
+  /** Awaits a call of `control`, then lets the app see its effect at once through `notifyApp`. */
+  async function applyChange(pendingState, notifyApp = preview.refreshApp) {
     try {
       const nextState = await pendingState;
       preview.setClock(nextState.clock);
       setState(nextState);
-      preview.refreshApp();
+      notifyApp();
     } catch (changeError) {
       setError(changeError);
     }
@@ -47,10 +47,19 @@ export function useScenario(preview) {
     return applyChange(event ? control.removeEvent(event.id) : control.addEvent(fields));
   }
 
+  /** Starts a detour that the app learns of by push or, without that, at its next poll. */
+  function pushDetour(routeId) {
+    const detour = { type: 'detour', routeId };
+    return applyChange(findEvent(detour) ? control.getState() : control.addEvent(detour), () =>
+      preview.services.push.state.set({ message: detour }),
+    );
+  }
+
   return {
     state,
     error,
     toggleEvent,
+    pushDetour,
     hasEvent: (fields) => Boolean(findEvent(fields)),
     advanceClock: (ms) => applyChange(control.advanceClock(ms)),
     setClockPaused: (isPaused) => applyChange(control.setClockPaused(isPaused)),

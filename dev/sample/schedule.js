@@ -8,7 +8,7 @@ const OVERNIGHT_HEADWAY_FACTOR = 2;
 
 export const SERVICE_ID = 'DAILY';
 
-export const isPeakMinute = (minute) => PEAK_HOURS.includes(Math.floor(minute / 60));
+const isPeakMinute = (minute) => PEAK_HOURS.includes(Math.floor(minute / 60));
 
 function getHeadwayFactor(minute) {
   if (isPeakMinute(minute)) return 1;

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 
+import { TIME_ZONE } from '../../server/timetable/serviceDates.js';
 import { formatNoticeHtml } from './notices.js';
 
 const NO_ALERTS_ERROR_CODE = '50';
@@ -11,7 +12,7 @@ const IMPACTS = {
 };
 
 /** Chicago wall-clock time with no offset. */
-const formatTime = (epochMs) => new TZDate(epochMs, 'America/Chicago').toISOString().slice(0, 19);
+const formatTime = (epochMs) => new TZDate(epochMs, TIME_ZONE).toISOString().slice(0, 19);
 
 /** The JSON is converted from XML, which turns a list of one into the item itself. */
 const collapseList = (items) => (items.length === 1 ? items[0] : items);
