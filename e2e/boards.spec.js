@@ -1,4 +1,5 @@
 import { PHONE_SIZES } from '../dev/browser/phoneSizes.js';
+import { TEXT_VARIANTS } from '../src/config/theme.js';
 import { expect, test } from './support/fixtures.js';
 
 const MINUTE_MS = 60_000;
@@ -117,7 +118,10 @@ function findClippedText(board) {
   const range = document.createRange();
   const clippedTexts = [];
   while (walker.nextNode()) {
-    range.selectNode(walker.currentNode);
+    // A space at a line break hangs outside the line, and draws nothing.
+    range.setStart(walker.currentNode, 0);
+    range.setEnd(walker.currentNode, walker.currentNode.data.trimEnd().length);
+    if (range.collapsed) continue;
     const { left, right } = range.getBoundingClientRect();
     for (
       let parent = walker.currentNode.parentElement;
@@ -138,6 +142,10 @@ for (const fontScale of [1, 1.25, 2]) {
     const { width, height } = PHONE_SIZES.small;
     await page.setViewportSize({ width, height });
     await app.open({ place: 'canalAndMadison', fakes: { display: { fontScale } } });
+    await expect(getBoard(page).getByRole('heading').first()).toHaveCSS(
+      'font-size',
+      `${TEXT_VARIANTS.heading.size * fontScale}px`,
+    );
     expect(await getBoard(page).evaluate(findClippedText)).toEqual([]);
 
     await page.getByRole('tab', { name: 'Metra' }).click();
@@ -145,3 +153,18 @@ for (const fontScale of [1, 1.25, 2]) {
     expect(await getBoard(page, 'metra').evaluate(findClippedText)).toEqual([]);
   });
 }
+
+test('the filter sheet fits a small phone at 200% text, and scrolls to Done', async ({
+  app,
+  page,
+}) => {
+  const { width, height } = PHONE_SIZES.small;
+  await page.setViewportSize({ width, height });
+  await app.open({ fakes: { display: { fontScale: 2 } } });
+
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

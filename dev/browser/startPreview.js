@@ -12,7 +12,7 @@ function readOptions() {
 
 /** Creates the preview, and hands it to Playwright and to the desktop page around the frame. */
 export async function startPreview() {
-  const { serverUrl, fontScale = 1, fakes, settings } = readOptions();
+  const { serverUrl, fontScale, fakes, settings } = readOptions();
   const preview = await createPreview({
     serverUrl,
     fakes,
@@ -20,7 +20,7 @@ export async function startPreview() {
     createPlatformServices: (bundledData) => ({ map: createBrowserMap(bundledData) }),
     restartApp: () => window.location.reload(),
   });
-  preview.services.display.state.set({ fontScale: Number(fontScale) });
+  if (fontScale) preview.services.display.state.set({ fontScale: Number(fontScale) });
 
   window.preview = preview;
   window.parent.dispatchEvent(new CustomEvent(PREVIEW_READY_EVENT, { detail: preview }));

@@ -9,7 +9,7 @@ const RowNotes = ({ notes, isStacked }) =>
     <AppText variant="secondary" color="secondaryText">
       {notes.map(({ text, color }, index) => (
         <Fragment key={text}>
-          {index > 0 && (isStacked ? '\n' : ' · ')}
+          {index > 0 && (isStacked ? '\n' : `${NO_BREAK_SPACE}· `)}
           <AppText color={color} weight={color && 'semibold'}>
             {color ? text.replaceAll(' ', NO_BREAK_SPACE) : text}
           </AppText>

@@ -6,6 +6,7 @@ import { getOutageTitle } from '../../domain/alertSummary.js';
 import { getStepFreeText, getStopKind } from '../../domain/stopText.js';
 import { formatWalk } from '../../domain/walkTime.js';
 import { useElevatorOutages } from '../../hooks/useAlerts.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
@@ -15,7 +16,9 @@ import WalkLabel from './WalkLabel.js';
 
 /** A stop's name, facts and walk. It is a button when onPress is given; other props go to it. */
 const StopHeading = ({ board: { stop, walk, isFavorite }, onPress, ...props }) => {
-  const { isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
+  // Beside the walk, an enlarged "Washington/Wells" does not fit a narrow phone.
+  const isStacked = (useIsNarrowWindow() && fontScale > 1) || isLargeText;
   const outage = useElevatorOutages().get(stop.id)?.[0];
   const content = (
     <>
@@ -27,9 +30,9 @@ const StopHeading = ({ board: { stop, walk, isFavorite }, onPress, ...props }) =
           </AppText>
         </View>
         <StopFacts stop={stop} />
-        {isLargeText && <WalkLabel walk={walk} />}
+        {isStacked && <WalkLabel walk={walk} />}
       </View>
-      {!isLargeText && <WalkLabel walk={walk} />}
+      {!isStacked && <WalkLabel walk={walk} />}
       {onPress && !isLargeText && <Icon icon={ChevronRight} color="secondaryText" size={17} />}
     </>
   );
