@@ -13,9 +13,10 @@ import Touchable from './Touchable.js';
 const MESSAGE_DURATION_MS = 4 * SECOND_MS;
 const BUTTON_DURATION_MS = 10 * SECOND_MS;
 const TAB_BAR_CLEARANCE = 72;
+const TRIP_BAR_CLEARANCE = 76;
 
-/** Shows the message of the last toastShown action. */
-const Toast = () => {
+/** Shows the message of the last toastShown action, above the tab bar. */
+const Toast = ({ clearsTripBar }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
@@ -31,13 +32,14 @@ const Toast = () => {
 
   if (!toast) return null;
 
+  const bottom = insets.bottom + TAB_BAR_CLEARANCE + (clearsTripBar ? TRIP_BAR_CLEARANCE : 0);
   const handleButtonPress = () => {
     dispatch(toastDismissed());
     dispatch(toast.button.action);
   };
 
   return (
-    <View style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+    <View style={[styles.toast, { bottom }]}>
       <AppText variant="label" color="inverseText" style={styles.message}>
         {toast.message}
       </AppText>
