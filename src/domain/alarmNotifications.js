@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { DAY_MS, MINUTE_MS } from '../config/constants.js';
 import {
   formatClockTime,
@@ -54,7 +55,7 @@ function createAlarmNotification(occurrence, { serviceName, stopName }, now) {
   const { departure, departsAt, fireAt, targetTime } = occurrence;
   const change = describeChange(occurrence);
   const firesAt = Math.max(fireAt, now);
-  const minutes = Math.round((departsAt - firesAt) / MINUTE_MS);
+  const minutes = differenceInMinutes(departsAt, firesAt, { roundingMethod: 'round' });
   const notification = {
     id: getAlarmNotificationId(occurrence),
     title: serviceName,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../config/constants.js';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import {
   formatClockTime,
   formatMonthDay,
@@ -28,9 +28,7 @@ export function formatUpdateTime(time, now) {
 
 /** Returns the whole minutes that a live departure is behind its schedule. */
 function getDelayMinutes({ predictedAt, scheduledAt }) {
-  return predictedAt
-    ? Math.floor((Date.parse(predictedAt) - Date.parse(scheduledAt)) / MINUTE_MS)
-    : 0;
+  return predictedAt ? differenceInMinutes(predictedAt, scheduledAt) : 0;
 }
 
 function getSpokenSource({ departure, isStale }) {
