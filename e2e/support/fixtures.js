@@ -14,6 +14,9 @@ export const test = baseTest.extend({
   /** A Wednesday, 8:12 in Chicago. The clock stays there until a test advances it. */
   startsAt: ['2027-01-13T08:12:00-06:00', { option: true }],
 
+  /** CTA_GTFS_SOURCE, METRA_GTFS_SOURCE and BASEMAP_SOURCES; the sample network by default. */
+  sourceEnv: [{}, { option: true }],
+
   database: [
     async ({}, provide) => {
       const database = await createTestDatabase();
@@ -27,8 +30,9 @@ export const test = baseTest.extend({
   serverLogs: ({}, provide) => provide([]),
 
   // One for each test, so that no clock, event or rate limit carries over.
-  async devServer({ database, serverLogs, startsAt }, provide) {
+  async devServer({ database, serverLogs, sourceEnv, startsAt }, provide) {
     const devServer = await startDevServer({
+      env: sourceEnv,
       databaseUrl: database.url,
       startsAt: Date.parse(startsAt),
       isPaused: true,

@@ -6,8 +6,8 @@ import { buildDevData } from '../../dev/launcher/buildDevData.js';
 import { ROOT_DIRECTORY, spawnExpo } from '../../dev/launcher/expo.js';
 import { createTestDatabase } from '../../dev/server/database.js';
 
-async function exportPreview() {
-  await buildDevData();
+async function exportPreview(sourceEnv) {
+  await buildDevData({ env: sourceEnv });
   const expo = spawnExpo({ entryName: 'browser', args: ['export', '--platform', 'web'] });
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`"expo export" of dev/browser exited with code ${exitCode}`);
@@ -15,13 +15,13 @@ async function exportPreview() {
 }
 
 /** Exports and serves the browser preview, unless PREVIEW_URL names one that is running. */
-export default async function setUpPreview() {
+export default async function setUpPreview({ projects }) {
   // Reports a missing PostgreSQL once, before the slow export.
   await (await createTestDatabase()).drop();
   if (process.env.PREVIEW_URL) return undefined;
 
   const server = express()
-    .use(express.static(await exportPreview()))
+    .use(express.static(await exportPreview(projects[0].use.sourceEnv)))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   process.env.PREVIEW_URL = `http://127.0.0.1:${server.address().port}`;
