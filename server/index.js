@@ -10,10 +10,12 @@ async function runServer() {
   const { port } = await server.start();
   logger.info({ port }, 'Listening');
 
+  // Under npm, Ctrl-C arrives twice: from the terminal, and forwarded by npm.
+  let shutdown;
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, async () => {
+    process.on(signal, () => {
       logger.info({ signal }, 'Shutting down');
-      await server.stop();
+      shutdown ??= server.stop();
     });
   }
 }

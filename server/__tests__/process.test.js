@@ -11,23 +11,28 @@ import { cleanUp, startAgencies, waitUntil } from './support/testServer.js';
 const runFile = promisify(execFile);
 const getPath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
 
-let child;
+let serverPid;
 afterEach(async () => {
-  child?.kill('SIGKILL');
+  if (serverPid) process.kill(serverPid, 'SIGKILL');
+  serverPid = undefined;
   await cleanUp();
 });
 
-test('SIGTERM finishes the request in flight, then exits with code 0', async () => {
+test('SIGTERM to npm start finishes the request in flight, then exits with code 0', async () => {
   const cta = createCtaTables(undefined, {
     calendar: [createService('daily', '1111111', '20200101', '20991231')],
   });
   const { env } = await startAgencies({ cta });
-  child = spawn(process.execPath, [getPath('../index.js')], { env });
+  const child = spawn('npm', ['start', '--silent'], {
+    cwd: getPath('../..'),
+    env: { ...env, PATH: process.env.PATH, npm_config_update_notifier: 'false' },
+  });
   const logEntries = [];
   createInterface(child.stdout).on('line', (line) => logEntries.push(JSON.parse(line)));
   const findLogEntry = (message) => logEntries.find(({ msg }) => msg === message);
   await waitUntil(() => findLogEntry('Listening'));
-  const { port } = findLogEntry('Listening');
+  const { port, pid } = findLogEntry('Listening');
+  serverPid = pid;
   const isHealthy = async () => (await fetch(`http://127.0.0.1:${port}/health`)).ok;
 
   const socket = connect(port, '127.0.0.1');
@@ -43,6 +48,7 @@ test('SIGTERM finishes the request in flight, then exits with code 0', async () 
 
   expect(await text(socket)).toMatch(/^HTTP\/1.1 200.*"hasTimetable":true/s);
   expect(await exit).toEqual([0, null]);
+  serverPid = undefined;
 });
 
 test('an invalid variable stops the server with a message that names it', async () => {
