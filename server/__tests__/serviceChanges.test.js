@@ -135,6 +135,21 @@ describe('added trips', () => {
     ]);
   });
 
+  test('an added trip that gains a stop departs once from each of the others', async () => {
+    const api = await startWithFeeds('14:00', { ctaTrips: [addedTrip] });
+    await api.publish({
+      ctaTrips: [
+        createTripUpdate(EXTRA_BUS, [
+          ['9', '14:04'],
+          ['4', '14:15'],
+          ['5', '14:25'],
+        ]),
+      ],
+    });
+
+    expect(await api.getDepartures('cta:4')).toMatchObject([{ predictedAt: toIso('14:15') }]);
+  });
+
   test('an added trip disappears when its predictions expire', async () => {
     const api = await startWithFeeds('14:00', { ctaTrips: [addedTrip] });
     api.setTime('14:04');

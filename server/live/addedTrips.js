@@ -1,6 +1,6 @@
 import { getTrainNumber } from '../timetable/metraTrains.js';
 import { getChicagoDate, HOUR_MS, SECOND_MS, toDate } from '../timetable/serviceDates.js';
-import { formatTripId, getScheduledTime } from '../timetable/serviceDay.js';
+import { formatTripId, getGtfsTripId, getScheduledTime } from '../timetable/serviceDay.js';
 import { findPublicStop } from './matchStops.js';
 
 /** With no start_date, the id's date changes at 3 a.m., when the fewest trips are running. */
@@ -29,6 +29,18 @@ export function identifyAddedTrip(timetable, { trip, vehicleId }, feedTime) {
   };
 }
 
+/** Returns the live trips that are not in the timetable, by the GTFS trip id that the feed uses. */
+export function indexAddedTrips(liveTrips) {
+  const addedTrips = new Map();
+  for (const liveTrip of liveTrips.values()) {
+    const gtfsTripId = liveTrip.instance.isAdded && getGtfsTripId(liveTrip.instance);
+    const isCarried = liveTrip.missingSince === null;
+    if (gtfsTripId && (isCarried || !addedTrips.has(gtfsTripId)))
+      addedTrips.set(gtfsTripId, liveTrip);
+  }
+  return addedTrips;
+}
+
 /** Returns the route's pattern that best explains the stops, as the source of headsigns. */
 function findTemplate(timetable, route, gtfsStopIds) {
   const [firstId, lastId] = [gtfsStopIds[0], gtfsStopIds.at(-1)];
@@ -42,16 +54,17 @@ function findTemplate(timetable, route, gtfsStopIds) {
 }
 
 /** Passed stops leave the feed. Keeping them keeps the sequences that a followed trip stores. */
-function getEarlierVisits(previousInstance, firstGtfsStopId) {
+function getEarlierVisits(previousInstance, predictions) {
   if (!previousInstance) return [];
   const { gtfsStopIds } = previousInstance.pattern;
-  const firstPosition = gtfsStopIds.indexOf(firstGtfsStopId);
-  return gtfsStopIds
-    .slice(0, firstPosition === -1 ? undefined : firstPosition)
-    .map((gtfsStopId, position) => ({
-      gtfsStopId,
-      time: getScheduledTime(previousInstance, position),
-    }));
+  // The first prediction can be for a stop that the previous update did not list.
+  const firstPosition = predictions
+    .map(({ gtfsStopId }) => gtfsStopIds.indexOf(gtfsStopId))
+    .find((position) => position !== -1);
+  return gtfsStopIds.slice(0, firstPosition).map((gtfsStopId, position) => ({
+    gtfsStopId,
+    time: getScheduledTime(previousInstance, position),
+  }));
 }
 
 /** Builds a trip instance whose schedule is its own predictions, or returns null without any. */
@@ -65,7 +78,7 @@ export function createAddedInstance(
   const predictions = stopUpdates.filter((update) => update.time !== null && getStop(update));
   if (predictions.length === 0) return null;
 
-  const earlierVisits = getEarlierVisits(previousInstance, predictions[0].gtfsStopId);
+  const earlierVisits = getEarlierVisits(previousInstance, predictions);
   const visits = [...earlierVisits.filter(getStop), ...predictions];
   const stops = visits.map(getStop);
   const gtfsStopIds = visits.map(({ gtfsStopId }) => gtfsStopId);

@@ -61,7 +61,9 @@ export function createAgencyFeed({ agency, config, clock, logger, timetableStore
 
   async function applyPositions(body) {
     const input = prepareMerge(body, positions.vehicles, positions.feedTime);
-    if (input) positions = { vehicles: await mergePositions(input), feedTime: input.feedTime };
+    if (!input) return;
+    const vehicles = await mergePositions({ ...input, liveTrips: getTripIndex().liveTrips });
+    positions = { vehicles, feedTime: input.feedTime };
   }
 
   function createPoller(feedName, request, parse) {

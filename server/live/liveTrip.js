@@ -45,3 +45,16 @@ export function getLiveTime({ times, passedCount, expiresAt }, position, now) {
 export function getEndTime(instance, liveTrip) {
   return Math.max(getScheduledEnd(instance), liveTrip?.times.at(-1) || 0);
 }
+
+/**
+ * Returns how many stops a trip's vehicle has passed according to its position. Predictions made
+ * after the position expired overrule it: it can be that of a train tagged with the wrong trip.
+ */
+export function countStopsPassedByVehicle({ instance, liveTrip, vehicle }) {
+  if (!vehicle || liveTrip?.updatedAt > vehicle.expiresAt) return 0;
+  return instance.pattern.sequences.indexOf(vehicle.passedSequence) + 1;
+}
+
+/** Only live data marks a stop as passed: by the timetable, a late vehicle would arrive too soon. */
+export const countPassedStops = (trip) =>
+  Math.max(trip.liveTrip?.passedCount ?? 0, countStopsPassedByVehicle(trip));

@@ -1,7 +1,7 @@
 import { parseTripUpdate } from '../feeds/parseEntities.js';
 import { MINUTE_MS } from '../timetable/serviceDates.js';
 import { getScheduledTime } from '../timetable/serviceDay.js';
-import { createAddedInstance, identifyAddedTrip } from './addedTrips.js';
+import { createAddedInstance, identifyAddedTrip, indexAddedTrips } from './addedTrips.js';
 import { applyTripUpdate } from './applyTripUpdate.js';
 import { forEachEntity } from './forEachEntity.js';
 import {
@@ -10,6 +10,7 @@ import {
   getPassingTime,
   MAX_FEED_AGE_MS,
 } from './liveTrip.js';
+import { matchStop } from './matchStops.js';
 import { matchTrip } from './matchTrip.js';
 
 /** A vehicle leaves the feed as it pulls into its last stop, a little before the predicted time. */
@@ -38,11 +39,25 @@ function carryMissingTrip(liveTrip, feedTime) {
   };
 }
 
-function resolveInstance(timetable, update, previousTrips, feedTime) {
-  const firstPrediction = update.stopUpdates.find(({ time }) => time !== null)?.time;
-  const instance = matchTrip(timetable, update.trip, firstPrediction ?? feedTime);
-  if (instance) return instance;
+const findFirstPrediction = ({ stopUpdates }) => stopUpdates.find(({ time }) => time !== null);
 
+/** CTA sometimes tags a train with another train's trip, so two updates can name one trip. */
+const areTwoTrains = (instance, update, otherUpdate) =>
+  instance.pattern.route.mode === 'rail' &&
+  !instance.isAdded &&
+  update.vehicleId !== otherUpdate.vehicleId &&
+  [update, otherUpdate].every(findFirstPrediction);
+
+/** Returns how far an update's first prediction is from the schedule, in milliseconds. */
+function getDeviation(timetable, instance, update) {
+  const prediction = findFirstPrediction(update);
+  const position = matchStop(timetable, instance, prediction);
+  return position === -1
+    ? Infinity
+    : Math.abs(prediction.time - getScheduledTime(instance, position));
+}
+
+function resolveAddedInstance(timetable, update, previousTrips, feedTime) {
   const addedTrip = identifyAddedTrip(timetable, update, feedTime);
   if (!addedTrip) return null;
   const previousInstance = previousTrips.get(addedTrip.id)?.instance ?? null;
@@ -58,26 +73,49 @@ function resolveInstance(timetable, update, previousTrips, feedTime) {
  */
 export async function mergeTripUpdates({ agency, timetable, encodedEntities, feedTime, previous }) {
   const liveTrips = new Map();
-  const detouredTripIds = new Set();
+  const updatesByTripId = new Map();
+  const previousAddedTrips = indexAddedTrips(previous);
+
+  function resolveInstance(update) {
+    const scheduled = matchTrip(
+      timetable,
+      update.trip,
+      findFirstPrediction(update)?.time ?? feedTime,
+    );
+    if (scheduled) return scheduled;
+    const added = previousAddedTrips.get(update.trip.gtfsTripId)?.instance;
+    return added?.isRetired ? added : resolveAddedInstance(timetable, update, previous, feedTime);
+  }
+
+  function storeUpdate(instance, update) {
+    const input = { agency, timetable, instance, update, feedTime };
+    liveTrips.set(instance.id, applyTripUpdate({ ...input, previous: previous.get(instance.id) }));
+    updatesByTripId.set(instance.id, update);
+  }
+
+  /** The train that is nearer to the schedule keeps the trip, and the other is an added trip. */
+  function storeTwoTrains(instance, updates) {
+    const [nearer, farther] = updates.toSorted(
+      (a, b) => getDeviation(timetable, instance, a) - getDeviation(timetable, instance, b),
+    );
+    storeUpdate(instance, nearer);
+    const addedInstance = resolveAddedInstance(timetable, farther, previous, feedTime);
+    if (addedInstance) storeUpdate(addedInstance, farther);
+  }
+
   await forEachEntity(encodedEntities, (entity) => {
     const update = parseTripUpdate(entity, feedTime);
-    const instance = update && resolveInstance(timetable, update, previous, feedTime);
+    const instance = update && resolveInstance(update);
     if (!instance) return;
-    // A feed can repeat a detoured trip in its unmodified form, for older consumers.
-    if (update.trip.isDetoured) detouredTripIds.add(instance.id);
-    else if (detouredTripIds.has(instance.id)) return;
 
-    liveTrips.set(
-      instance.id,
-      applyTripUpdate({
-        agency,
-        timetable,
-        instance,
-        update,
-        previous: previous.get(instance.id),
-        feedTime,
-      }),
-    );
+    const storedUpdate = updatesByTripId.get(instance.id);
+    // A feed can repeat a detoured trip in its unmodified form, for older consumers.
+    if (storedUpdate?.trip.isDetoured && !update.trip.isDetoured) return;
+    if (storedUpdate && areTwoTrains(instance, storedUpdate, update)) {
+      storeTwoTrains(instance, [storedUpdate, update]);
+    } else {
+      storeUpdate(instance, update);
+    }
   });
 
   for (const [tripId, liveTrip] of previous) {

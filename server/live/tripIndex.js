@@ -1,5 +1,5 @@
 import { appendToGroup } from '../timetable/groups.js';
-import { getScheduledEnd, getScheduledTime } from '../timetable/serviceDay.js';
+import { getGtfsTripId, getScheduledEnd, getScheduledTime } from '../timetable/serviceDay.js';
 
 /** Returns the modes of which the feed carries most of the trips that should be running. */
 function findTrackedModes(timetable, liveTrips, feedTime) {
@@ -21,9 +21,9 @@ function findTrackedModes(timetable, liveTrips, feedTime) {
 /** Returns the boardings that no timetable pattern has: an added trip's, and a detour's. */
 function getUnscheduledBoardings(timetable, { instance, times, detourStops, missingSince }) {
   if (!instance.isAdded) return detourStops;
-  const { stopIds, canBoard, gtfsTripIds } = instance.pattern;
-  // A newer timetable has the trip, which now runs under its scheduled id.
-  if (missingSince !== null && timetable.getTripPattern(gtfsTripIds[0])) return [];
+  const { stopIds, canBoard } = instance.pattern;
+  // The timetable has the GTFS trip id, so the vehicle now runs under a scheduled trip's id.
+  if (missingSince !== null && timetable.getTripPattern(getGtfsTripId(instance))) return [];
   return stopIds
     .map((stopId, position) => ({ stopId, time: times[position], position }))
     .filter(({ time, position }) => canBoard[position] && !Number.isNaN(time));
@@ -54,13 +54,19 @@ const hasSameStops = ({ gtfsStopIds }, other) =>
   gtfsStopIds.length === other.gtfsStopIds.length &&
   gtfsStopIds.every((stopId, position) => stopId === other.gtfsStopIds[position]);
 
-/** Moves live trips to a new timetable version, which has other patterns and GTFS trip ids. */
+/** A retired trip keeps its id and its old schedule, and is otherwise served as an added trip. */
+const retireInstance = (instance) =>
+  instance.isAdded ? instance : { ...instance, isAdded: true, isRetired: true };
+
+/**
+ * Moves live trips to a new timetable version, which has other patterns and GTFS trip ids. A trip
+ * that the new version lacks is retired, so that a rider on it can still follow it.
+ */
 export function migrateLiveTrips(liveTrips, timetable) {
   const migratedTrips = new Map();
   for (const [tripId, liveTrip] of liveTrips) {
-    const { isAdded, pattern } = liveTrip.instance;
-    const instance = isAdded ? liveTrip.instance : timetable.getInstance(tripId);
-    if (instance && hasSameStops(instance.pattern, pattern)) {
+    const instance = timetable.getInstance(tripId) ?? retireInstance(liveTrip.instance);
+    if (hasSameStops(instance.pattern, liveTrip.instance.pattern)) {
       migratedTrips.set(tripId, { ...liveTrip, instance });
     }
   }

@@ -1,4 +1,4 @@
-import { getLiveTime } from '../live/liveTrip.js';
+import { countStopsPassedByVehicle, getLiveTime } from '../live/liveTrip.js';
 import { getScheduledTime } from '../timetable/serviceDay.js';
 
 /*
@@ -40,12 +40,12 @@ function visitDepartures(snapshot, group, range, now, visit) {
 
 /** Returns a boarding, or null if the trip's position shows that it has left before its time. */
 function createBoarding(snapshot, now, time, instance, position, liveTrip) {
-  const { stopIds, sequences } = instance.pattern;
   const predictedTime = liveTrip && getLiveTime(liveTrip, position, now);
   const vehicle = predictedTime === null ? snapshot.vehicles.get(instance.id) : undefined;
-  if (time >= now && sequences[position] <= vehicle?.passedSequence) return null;
+  if (time >= now && position < countStopsPassedByVehicle({ instance, liveTrip, vehicle }))
+    return null;
   return {
-    stopId: stopIds[position],
+    stopId: instance.pattern.stopIds[position],
     time,
     instance,
     position,

@@ -1,5 +1,6 @@
+import { countPassedStops } from '../live/liveTrip.js';
 import { getChicagoDate } from '../timetable/serviceDates.js';
-import { countPassedStops, toVehiclePosition } from './tripService.js';
+import { toVehiclePosition } from './tripService.js';
 
 function getHeadsign({ timetable, liveTrips }, vehicle) {
   const liveTrip = liveTrips.get(vehicle.tripId);

@@ -1,6 +1,11 @@
 import { HttpError } from '../errors.js';
 import { getAgencyId } from '../feeds/agencies.js';
-import { FINISHED_TRIP_RETENTION_MS, getEndTime, getLiveTime } from '../live/liveTrip.js';
+import {
+  countPassedStops,
+  FINISHED_TRIP_RETENTION_MS,
+  getEndTime,
+  getLiveTime,
+} from '../live/liveTrip.js';
 import { DAY_MS } from '../timetable/serviceDates.js';
 import { getScheduledTime, parseTripId } from '../timetable/serviceDay.js';
 import { getEncodedPolyline } from './encodedPolylines.js';
@@ -14,12 +19,6 @@ export function toVehiclePosition(vehicle, now) {
   if (!vehicle?.position || now > vehicle.expiresAt) return null;
   const { vehicleId, tripId, position, updatedAt } = vehicle;
   return { vehicleId, tripId, ...position, updatedAt: formatInstant(updatedAt) };
-}
-
-/** Only live data marks a stop as passed: by the timetable, a late vehicle would arrive too soon. */
-export function countPassedStops({ instance, liveTrip, vehicle }) {
-  const countByPosition = instance.pattern.sequences.indexOf(vehicle?.passedSequence) + 1;
-  return Math.max(liveTrip?.passedCount ?? 0, countByPosition);
 }
 
 function describeTrip(trip, now) {

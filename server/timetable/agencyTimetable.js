@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { describeError } from '../feeds/fetchUpstream.js';
 import { createRepeatingTask } from '../feeds/repeatingTask.js';
 import { fetchGtfsZip } from './fetchGtfsZip.js';
@@ -12,6 +13,17 @@ const MIN_REQUESTED_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 /** Whether a timetable's service period includes an instant. */
 export const isTimetableCurrent = (timetable, now) =>
   Boolean(timetable) && timetable.startsAt <= now && now < timetable.expiresAt;
+
+/**
+ * Returns the service dates that a replacement of `timetable` must also have: today, and yesterday
+ * while its trips run past midnight. A timetable with no service today requires none.
+ */
+function getRequiredDates(timetable, now) {
+  const today = getChicagoDate(now);
+  if (!timetable?.hasServiceOn(today)) return [];
+  const runningDates = timetable.getServiceDays(now, now).map(({ date }) => date);
+  return [...new Set([today, ...runningDates])].filter(timetable.hasServiceOn);
+}
 
 /** Builds the current trip instances between requests, rather than all in the first one. */
 async function preloadTrips(timetable, now) {
@@ -28,7 +40,7 @@ export function createAgencyTimetable({ agencyId, source, config, clock, logger 
   const cache = createTimetableCache({ cacheDirectory: config.cacheDirectory, agencyId, source });
   const shutdown = new AbortController();
   let current = null;
-  /** A version that had no service on `date`. It is tried again on the next date. */
+  /** A version that lacked one of `requiredDates`. It is tried again when they change. */
   let deferred = null;
   let checkedAt = 0;
   let lastError = null;
@@ -62,8 +74,9 @@ export function createAgencyTimetable({ agencyId, source, config, clock, logger 
   }
 
   async function loadSourceZip(outputPath, signal) {
-    const date = getChicagoDate(clock.now());
-    const previous = deferred?.date === date ? deferred.version : current?.version;
+    const requiredDates = getRequiredDates(current?.timetable, clock.now());
+    const isDeferred = isDeepStrictEqual(deferred?.requiredDates, requiredDates);
+    const previous = isDeferred ? deferred.version : current?.version;
     const version = await fetchGtfsZip({ source, outputPath, previous, signal });
     if (version === null || version.hash === previous?.hash) {
       if (version) Object.assign(previous, version);
@@ -71,9 +84,10 @@ export function createAgencyTimetable({ agencyId, source, config, clock, logger 
     }
 
     const timetable = await importZip(outputPath);
-    if (current?.timetable.hasServiceOn(date) && !timetable.hasServiceOn(date)) {
-      deferred = { version, date };
-      throw new Error(`The new version has no service on ${date}`);
+    const missingDate = requiredDates.find((date) => !timetable.hasServiceOn(date));
+    if (missingDate) {
+      deferred = { version, requiredDates };
+      throw new Error(`The new version has no service on ${missingDate}`);
     }
     deferred = null;
     install(timetable, version);

@@ -10,6 +10,8 @@ export function getScheduledTime({ pattern, column, dayStart }, position) {
 export const getScheduledEnd = (instance) =>
   getScheduledTime(instance, instance.pattern.stopIds.length - 1);
 
+export const getGtfsTripId = ({ pattern, column }) => pattern.gtfsTripIds[column];
+
 /** A trip id is `<agency>:<YYYYMMDD>:<route>:<key>`, where the key outlives a feed version. */
 export function formatTripId({ agencyId, date, gtfsRouteId, key }) {
   return [agencyId, date.replaceAll('-', ''), gtfsRouteId, key].join(':');
