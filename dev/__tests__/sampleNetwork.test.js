@@ -5,7 +5,7 @@ import path from 'node:path';
 import { buildStopList } from '../../scripts/stopList/buildStopList.js';
 import { importTimetable } from '../../server/timetable/importTimetable.js';
 import { getStopTimes, getTrips } from '../../server/timetable/tripReaders.js';
-import { createStopCatalog } from '../../src/domain/stopCatalog.js';
+import { createStopCatalog } from '../../src/domain/stops/stopCatalog.js';
 import { getDistanceMeters } from '../../src/utils/geometry.js';
 import { PLACES } from '../sample/places.js';
 import { writeSampleFeeds } from '../sample/writeSampleFeeds.js';

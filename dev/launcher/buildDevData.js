@@ -22,7 +22,7 @@ const INPUT_PATHS = [
   'server/timetable',
   'src/config/map.js',
   'src/domain/map',
-  'src/domain/stopList.js',
+  'src/domain/stops/stopList.js',
   'src/utils',
 ];
 

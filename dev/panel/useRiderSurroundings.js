@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { NEARBY_RADIUS_METERS } from '../../src/domain/nearbySet.js';
+import { NEARBY_RADIUS_METERS } from '../../src/domain/boards/nearbySet.js';
 import { getStopCatalog } from '../../src/store/stopCatalog.js';
 import { selectFollowedTrip } from '../../src/store/trip/tripSlice.js';
 import { getDistanceMeters } from '../../src/utils/geometry.js';

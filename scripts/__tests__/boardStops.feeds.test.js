@@ -1,8 +1,12 @@
 import path from 'node:path';
 import { importTimetable } from '../../server/timetable/importTimetable.js';
-import { findBoardStops } from '../../src/domain/nearbySet.js';
-import { createStopCatalog } from '../../src/domain/stopCatalog.js';
-import { createSearchIndex, searchStops, sortSearchIndex } from '../../src/domain/stopSearch.js';
+import { findBoardStops } from '../../src/domain/boards/nearbySet.js';
+import { createStopCatalog } from '../../src/domain/stops/stopCatalog.js';
+import {
+  createSearchIndex,
+  searchStops,
+  sortSearchIndex,
+} from '../../src/domain/stops/stopSearch.js';
 import { buildStopList } from '../stopList/buildStopList.js';
 
 const STATE_AND_MADISON = { lat: 41.882, lon: -87.6278 };

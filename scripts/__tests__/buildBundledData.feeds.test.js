@@ -1,11 +1,11 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { ALL_MODES } from '../../src/config/map.js';
 import { toPoint } from '../../src/domain/map/features.js';
 import { createPath, locateOnPath } from '../../src/domain/map/path.js';
 import { findTappedStop } from '../../src/domain/map/systemStops.js';
-import { createStopCatalog } from '../../src/domain/stopCatalog.js';
-import { findTransfers } from '../../src/domain/transfers.js';
-import { ALL_MODES } from '../../src/config/map.js';
+import { createStopCatalog } from '../../src/domain/stops/stopCatalog.js';
+import { findTransfers } from '../../src/domain/stops/transfers.js';
 import { openArchive } from '../basemap/openArchive.js';
 import { buildBundledData } from '../buildBundledData.js';
 import { createTemporaryPaths, readTileAt } from './testSources.js';

@@ -1,4 +1,4 @@
-import { encodeStopList } from '../../src/domain/stopList.js';
+import { encodeStopList } from '../../src/domain/stops/stopList.js';
 import { getMetraWheelchairBoarding } from './metraAccess.js';
 
 /** Indexed by GTFS wheelchair_boarding: unknown, accessible, not accessible. */

@@ -2,9 +2,9 @@ import {
   createLookup,
   planDepartureRequests,
   resolveOccurrence,
-} from '../../src/domain/alarmDepartures.js';
-import { describeChange } from '../../src/domain/alarmNotifications.js';
-import { listOccurrences, toDepartureTime } from '../../src/domain/alarmSchedule.js';
+} from '../../src/domain/alarms/alarmDepartures.js';
+import { describeChange } from '../../src/domain/alarms/alarmNotifications.js';
+import { listOccurrences, toDepartureTime } from '../../src/domain/alarms/alarmSchedule.js';
 import { addCalendarDays } from '../../src/utils/chicagoTime.js';
 import { getZipPath } from './support/realFeeds.js';
 import { cleanUp, startTestServer } from './support/testServer.js';

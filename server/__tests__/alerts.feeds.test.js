@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { formatSummary, summarizeAlert } from '../../src/domain/alertSummary.js';
-import { createStopCatalog } from '../../src/domain/stopCatalog.js';
+import { formatSummary, summarizeAlert } from '../../src/domain/alerts/alertSummary.js';
+import { createStopCatalog } from '../../src/domain/stops/stopCatalog.js';
 import { CTA_ALERTS_PATH, METRA_ALERTS_PATH, publishAlerts } from './support/alertFeeds.js';
 import { cleanUp, startTestServer } from './support/testServer.js';
 

@@ -1,5 +1,5 @@
-import { getSpokenRouteName } from './routeNames.js';
-import { getStopKind } from './stopText.js';
+import { getSpokenRouteName } from './stops/routeNames.js';
+import { getStopKind } from './stops/stopText.js';
 
 export const FREE_FAVORITE_LIMIT = 3;
 export const PREMIUM_FAVORITE_LIMIT = 10;

@@ -11,8 +11,8 @@ import Footnote from '../components/common/Footnote.js';
 import IconButton from '../components/common/IconButton.js';
 import Notice from '../components/common/Notice.js';
 import Screen from '../components/common/Screen.js';
-import { useIsPremium } from '../hooks/useIsPremium.js';
-import { usePremiumGate } from '../hooks/usePremiumGate.js';
+import { useIsPremium } from '../hooks/premium/useIsPremium.js';
+import { usePremiumGate } from '../hooks/premium/usePremiumGate.js';
 import { selectAlarms } from '../store/alarms/alarmsSlice.js';
 
 const AlarmsScreen = ({ navigation }) => {

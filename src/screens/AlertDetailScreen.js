@@ -8,9 +8,9 @@ import Button from '../components/common/Button.js';
 import EmptyState from '../components/common/EmptyState.js';
 import Notice from '../components/common/Notice.js';
 import Screen from '../components/common/Screen.js';
-import { getAgencyId } from '../domain/alerts.js';
-import { AGENCY_NAMES } from '../domain/alertText.js';
-import { useAlert } from '../hooks/useAlerts.js';
+import { getAgencyId } from '../domain/alerts/alerts.js';
+import { AGENCY_NAMES } from '../domain/alerts/alertText.js';
+import { useAlert } from '../hooks/alerts/useAlerts.js';
 import { useOpenUrl } from '../hooks/useOpenUrl.js';
 
 const AlertDetailScreen = ({ navigation, route }) => {

@@ -1,7 +1,7 @@
 import AlertList from '../components/alerts/AlertList.js';
 import AlertsPlaceholder from '../components/alerts/AlertsPlaceholder.js';
 import Screen from '../components/common/Screen.js';
-import { useAlertFeed } from '../hooks/useAlerts.js';
+import { useAlertFeed } from '../hooks/alerts/useAlerts.js';
 
 const EMPTY_SCOPE = { stopIds: [], routeIds: [] };
 

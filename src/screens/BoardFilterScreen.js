@@ -9,11 +9,11 @@ import SegmentedControl from '../components/common/SegmentedControl.js';
 import SheetScreen from '../components/common/SheetScreen.js';
 import SwitchRow from '../components/common/SwitchRow.js';
 import { SPACING } from '../config/theme.js';
-import { isFilterActive } from '../domain/boardFilter.js';
-import { findFilterRoutes } from '../domain/nearbySet.js';
-import { useBoardFilter } from '../hooks/useBoardFilter.js';
-import { useFavoritesScope } from '../hooks/useFavorites.js';
-import { useOrigin } from '../hooks/useOrigin.js';
+import { isFilterActive } from '../domain/boards/boardFilter.js';
+import { findFilterRoutes } from '../domain/boards/nearbySet.js';
+import { useFavoritesScope } from '../hooks/alerts/useFavorites.js';
+import { useBoardFilter } from '../hooks/boards/useBoardFilter.js';
+import { useOrigin } from '../hooks/boards/useOrigin.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
 
 const SORT_OPTIONS = [

@@ -8,9 +8,9 @@ import Screen from '../components/common/Screen.js';
 import LineStationRow from '../components/map/LineStationRow.js';
 import { ALL_MODES } from '../config/map.js';
 import { isStopShown } from '../domain/map/systemStops.js';
-import { useAlerts } from '../hooks/useAlerts.js';
+import { useAlerts } from '../hooks/alerts/useAlerts.js';
+import { useSystemMap } from '../hooks/map/useSystemOverlays.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
-import { useSystemMap } from '../hooks/useSystemOverlays.js';
 
 /** The stations of one L or Metra line, in travel order. */
 const LineStationsScreen = ({ route: { params } }) => {

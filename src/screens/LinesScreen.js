@@ -5,9 +5,9 @@ import ListRow from '../components/common/ListRow.js';
 import RouteBadge from '../components/common/RouteBadge.js';
 import Screen from '../components/common/Screen.js';
 import SectionLabel from '../components/common/SectionLabel.js';
-import { getSpokenRouteName } from '../domain/routeNames.js';
+import { getSpokenRouteName } from '../domain/stops/routeNames.js';
+import { useSystemMap } from '../hooks/map/useSystemOverlays.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
-import { useSystemMap } from '../hooks/useSystemOverlays.js';
 
 const SECTIONS = [
   { mode: 'rail', title: 'L lines' },

@@ -7,11 +7,11 @@ import Card from '../components/common/Card.js';
 import Notice from '../components/common/Notice.js';
 import SheetScreen from '../components/common/SheetScreen.js';
 import SwitchRow from '../components/common/SwitchRow.js';
-import { getLockScreenContent } from '../domain/lockScreenContent.js';
+import { getLockScreenContent } from '../domain/widgets/lockScreenContent.js';
+import { useTripProgress } from '../hooks/trip/useTripProgress.js';
 import { useNow } from '../hooks/useNow.js';
 import { useServices } from '../hooks/useServices.js';
 import { createUseStyles } from '../hooks/useTheme.js';
-import { useTripProgress } from '../hooks/useTripProgress.js';
 import {
   deliveryChanged,
   requestNotificationPermission,

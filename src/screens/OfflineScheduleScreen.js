@@ -16,11 +16,11 @@ import ListRow from '../components/common/ListRow.js';
 import Notice from '../components/common/Notice.js';
 import Screen from '../components/common/Screen.js';
 import DownloadProgress from '../components/settings/DownloadProgress.js';
-import { isScheduleExpired } from '../domain/offlineSchedule.js';
+import { isScheduleExpired } from '../domain/boards/offlineSchedule.js';
+import { useIsPremium } from '../hooks/premium/useIsPremium.js';
+import { usePremiumGate } from '../hooks/premium/usePremiumGate.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
-import { useIsPremium } from '../hooks/useIsPremium.js';
 import { useNow } from '../hooks/useNow.js';
-import { usePremiumGate } from '../hooks/usePremiumGate.js';
 import {
   downloadOfflineSchedule,
   removeOfflineSchedule,

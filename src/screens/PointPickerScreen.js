@@ -13,12 +13,12 @@ import PinSymbol from '../components/map/PinSymbol.js';
 import { CITY_VIEW, RAIL_MODES, STREET_ZOOM } from '../config/map.js';
 import { RADII, SHADOWS, SPACING } from '../config/theme.js';
 import { isInsideMap } from '../domain/map/camera.js';
-import { describePoint } from '../domain/placeNames.js';
+import { describePoint } from '../domain/stops/placeNames.js';
+import { useOrigin } from '../hooks/boards/useOrigin.js';
+import { useMapFocus } from '../hooks/map/useMapFocus.js';
+import { useSystemOverlays } from '../hooks/map/useSystemOverlays.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
-import { useMapFocus } from '../hooks/useMapFocus.js';
-import { useOrigin } from '../hooks/useOrigin.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
-import { useSystemOverlays } from '../hooks/useSystemOverlays.js';
 import { createUseStyles } from '../hooks/useTheme.js';
 import { manualPointChosen } from '../store/boards/locationSlice.js';
 

@@ -1,7 +1,7 @@
 import OfferPage from '../components/premium/OfferPage.js';
 import SubscriberPage from '../components/premium/SubscriberPage.js';
+import { useIsPremium } from '../hooks/premium/useIsPremium.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
-import { useIsPremium } from '../hooks/useIsPremium.js';
 
 const PremiumScreen = ({ route }) => {
   const isPremium = useIsPremium();

@@ -5,8 +5,8 @@ import Button from '../components/common/Button.js';
 import Screen from '../components/common/Screen.js';
 import TextField from '../components/common/TextField.js';
 import { BILLING_MESSAGES } from '../config/premium.js';
-import { typedRecoveryCodeSchema } from '../domain/recoveryCode.js';
-import { useBillingAction } from '../hooks/useBillingAction.js';
+import { typedRecoveryCodeSchema } from '../domain/premium/recoveryCode.js';
+import { useBillingAction } from '../hooks/premium/useBillingAction.js';
 import { restorePremium } from '../store/premium/billingThunks.js';
 import { recoveryCodeTyped, selectTypedCode } from '../store/premium/restoreFormSlice.js';
 

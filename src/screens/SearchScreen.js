@@ -13,7 +13,7 @@ import TextField from '../components/common/TextField.js';
 import StartingPointOptions from '../components/search/StartingPointOptions.js';
 import StopResultRow from '../components/search/StopResultRow.js';
 import { RADII, SPACING } from '../config/theme.js';
-import { useStopSearch } from '../hooks/useStopSearch.js';
+import { useStopSearch } from '../hooks/boards/useStopSearch.js';
 import { createUseStyles, useTheme } from '../hooks/useTheme.js';
 import { manualPointChosen } from '../store/boards/locationSlice.js';
 

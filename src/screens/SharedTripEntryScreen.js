@@ -7,7 +7,7 @@ import Card from '../components/common/Card.js';
 import Footnote from '../components/common/Footnote.js';
 import Screen from '../components/common/Screen.js';
 import TextField from '../components/common/TextField.js';
-import { formatShareCode, typedShareCodeSchema } from '../domain/tripShare.js';
+import { formatShareCode, typedShareCodeSchema } from '../domain/trip/tripShare.js';
 import { fetchShare } from '../store/trip/shareThunks.js';
 
 /** Longer input was pasted. Shorter input is left as typed, so that the cursor stays put. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RECOVERY_CODE_KEY } from '../config/constants.js';
-import { entitlementSchema } from '../domain/entitlement.js';
+import { entitlementSchema } from '../domain/premium/entitlement.js';
 
 const responseSchema = z.object({
   entitlement: entitlementSchema.extend({ customerCode: z.string() }),

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { importTimetable } from '../../../server/timetable/importTimetable.js';
-import { createStopCatalog } from '../../../src/domain/stopCatalog.js';
+import { createStopCatalog } from '../../../src/domain/stops/stopCatalog.js';
 import { buildStopList } from '../buildStopList.js';
 
 const importFeed = (agencyId, fileName) =>

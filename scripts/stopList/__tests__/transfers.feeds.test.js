@@ -1,8 +1,12 @@
 import path from 'node:path';
 import { importTimetable } from '../../../server/timetable/importTimetable.js';
-import { findStepFreeAlternatives } from '../../../src/domain/stepFree.js';
-import { createStopCatalog } from '../../../src/domain/stopCatalog.js';
-import { findCloseStops, findTransfers, STATION_PAIRS } from '../../../src/domain/transfers.js';
+import { findStepFreeAlternatives } from '../../../src/domain/stops/stepFree.js';
+import { createStopCatalog } from '../../../src/domain/stops/stopCatalog.js';
+import {
+  findCloseStops,
+  findTransfers,
+  STATION_PAIRS,
+} from '../../../src/domain/stops/transfers.js';
 import { buildStopList } from '../buildStopList.js';
 
 const MAX_PAIR_DISTANCE_METERS = 500;

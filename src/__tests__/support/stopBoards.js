@@ -1,4 +1,4 @@
-import { buildStopBoard } from '../../domain/stopBoard.js';
+import { buildStopBoard } from '../../domain/boards/stopBoard.js';
 import { createDeparture, START_TIME } from './records.js';
 import { STOPS } from './testNetwork.js';
 

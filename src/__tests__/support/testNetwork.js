@@ -1,4 +1,4 @@
-import { encodeStopList } from '../../domain/stopList.js';
+import { encodeStopList } from '../../domain/stops/stopList.js';
 import { METERS_PER_DEGREE_LATITUDE } from '../../utils/geometry.js';
 
 /** The rider's default position. Test stops lie due north or south of it, so distances are exact. */

@@ -1,5 +1,5 @@
 import { toCoordinate } from '../../domain/map/features.js';
-import { createStopCatalog } from '../../domain/stopCatalog.js';
+import { createStopCatalog } from '../../domain/stops/stopCatalog.js';
 
 /** Returns the system map of a stop list, with each route drawn straight through its stops. */
 export function createSystemMap(stopList) {

@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import { MINUTE_MS } from '../../config/constants.js';
-import { createTrip } from '../../domain/tripState.js';
+import { createTrip } from '../../domain/trip/tripState.js';
 import { getTimeAfterStart, START_TIME } from './records.js';
 import { STOPS, TEST_ROUTES } from './testNetwork.js';
 

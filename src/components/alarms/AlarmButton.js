@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import { usePremiumGate } from '../../hooks/usePremiumGate.js';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import IconButton from '../common/IconButton.js';
 
 /** Opens a new alarm for the stop. Other props go to IconButton. */

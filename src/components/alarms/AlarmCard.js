@@ -8,11 +8,11 @@ import {
   describeAlarmStatus,
   formatDepartureTime,
   formatWeekdays,
-} from '../../domain/alarmText.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
-import { useIsPremium } from '../../hooks/useIsPremium.js';
+} from '../../domain/alarms/alarmText.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { useIsPremium } from '../../hooks/premium/useIsPremium.js';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import { useNow } from '../../hooks/useNow.js';
-import { usePremiumGate } from '../../hooks/usePremiumGate.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import { selectUpcomingOccurrences } from '../../store/alarms/alarmLookupsSlice.js';

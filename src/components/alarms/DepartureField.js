@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { getHour, getHourStart } from '../../domain/alarmChoices.js';
+import { getHour, getHourStart } from '../../domain/alarms/alarmChoices.js';
 import Card from '../common/Card.js';
 import DepartureChoices from './DepartureChoices.js';
 import HourStrip from './HourStrip.js';

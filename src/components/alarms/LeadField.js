@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MAX_LEAD_MINUTES, MIN_LEAD_MINUTES } from '../../domain/alarmSchedule.js';
+import { MAX_LEAD_MINUTES, MIN_LEAD_MINUTES } from '../../domain/alarms/alarmSchedule.js';
 import Card from '../common/Card.js';
 import Chip from '../common/Chip.js';
 import Stepper from '../common/Stepper.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useSelector } from 'react-redux';
-import { usePremiumGate } from '../../hooks/usePremiumGate.js';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import { selectIsLockScreenOn } from '../../store/alarms/tripSelectors.js';
 import ActionTile from '../common/ActionTile.js';
 

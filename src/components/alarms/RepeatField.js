@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { formatWeekdays } from '../../domain/alarmText.js';
+import { formatWeekdays } from '../../domain/alarms/alarmText.js';
 import { WEEKDAY_NAMES } from '../../utils/chicagoTime.js';
 import Chip from '../common/Chip.js';
 import SegmentedControl from '../common/SegmentedControl.js';

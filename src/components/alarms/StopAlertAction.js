@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useSelector } from 'react-redux';
-import { usePremiumGate } from '../../hooks/usePremiumGate.js';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import { selectIsStopAlertOn } from '../../store/alarms/tripSelectors.js';
 import ActionTile from '../common/ActionTile.js';
 

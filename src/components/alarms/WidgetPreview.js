@@ -6,7 +6,7 @@ import {
   describeWidgetLine,
   getWidgetTimeCount,
   listWidgetLines,
-} from '../../domain/widgetLines.js';
+} from '../../domain/widgets/widgetLines.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';
 import WidgetPreviewLine from './WidgetPreviewLine.js';

@@ -1,6 +1,6 @@
-import { isOutage, isSystemWide } from '../../domain/alerts.js';
-import { findStepFreeAlternatives } from '../../domain/stepFree.js';
-import { useElevatorOutages } from '../../hooks/useAlerts.js';
+import { isOutage, isSystemWide } from '../../domain/alerts/alerts.js';
+import { findStepFreeAlternatives } from '../../domain/stops/stepFree.js';
+import { useElevatorOutages } from '../../hooks/alerts/useAlerts.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import Card from '../common/Card.js';
 import Footnote from '../common/Footnote.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TONES } from '../../config/theme.js';
-import { formatSummary, summarizeAlert } from '../../domain/alertSummary.js';
+import { formatSummary, summarizeAlert } from '../../domain/alerts/alertSummary.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { formatCount } from '../../utils/text.js';

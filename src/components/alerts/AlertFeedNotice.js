@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { AGENCY_NAMES } from '../../domain/alertText.js';
-import { formatUpdateTime } from '../../domain/departureText.js';
+import { AGENCY_NAMES } from '../../domain/alerts/alertText.js';
+import { formatUpdateTime } from '../../domain/boards/departureText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatList } from '../../utils/text.js';
 import Notice from '../common/Notice.js';

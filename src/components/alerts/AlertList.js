@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { RefreshControl, SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { groupAlerts } from '../../domain/alerts.js';
-import { useFavoritesScope } from '../../hooks/useFavorites.js';
+import { groupAlerts } from '../../domain/alerts/alerts.js';
+import { useFavoritesScope } from '../../hooks/alerts/useFavorites.js';
 import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import Card from '../common/Card.js';
 import Divider from '../common/Divider.js';

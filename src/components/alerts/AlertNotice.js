@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { formatSummary, summarizeAlert } from '../../domain/alertSummary.js';
-import { formatEndTime, formatStartTime, splitParagraphs } from '../../domain/alertText.js';
+import { formatSummary, summarizeAlert } from '../../domain/alerts/alertSummary.js';
+import { formatEndTime, formatStartTime, splitParagraphs } from '../../domain/alerts/alertText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import AppText from '../common/AppText.js';

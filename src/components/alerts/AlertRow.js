@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOutage } from '../../domain/alerts.js';
-import { formatSummary, summarizeAlert } from '../../domain/alertSummary.js';
-import { getExcerpt } from '../../domain/alertText.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { isOutage } from '../../domain/alerts/alerts.js';
+import { formatSummary, summarizeAlert } from '../../domain/alerts/alertSummary.js';
+import { getExcerpt } from '../../domain/alerts/alertText.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';

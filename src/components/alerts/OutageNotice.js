@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { getOutageDetail, getOutageTitle } from '../../domain/alertSummary.js';
-import { findStepFreeAlternatives } from '../../domain/stepFree.js';
-import { useElevatorOutages } from '../../hooks/useAlerts.js';
+import { getOutageDetail, getOutageTitle } from '../../domain/alerts/alertSummary.js';
+import { findStepFreeAlternatives } from '../../domain/stops/stepFree.js';
+import { useElevatorOutages } from '../../hooks/alerts/useAlerts.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import Notice from '../common/Notice.js';
 import { ALERT_EFFECTS } from './alertEffects.js';

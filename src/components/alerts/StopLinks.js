@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import Card from '../common/Card.js';
 import ListRow from '../common/ListRow.js';

@@ -9,7 +9,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Search from 'lucide-react-native/icons/search';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useDispatch } from 'react-redux';
-import { useBoardFilter } from '../../hooks/useBoardFilter.js';
+import { useBoardFilter } from '../../hooks/boards/useBoardFilter.js';
 import { enableLocation, locationRetried } from '../../store/boards/locationTracking.js';
 import EmptyState from '../common/EmptyState.js';
 import BoardSkeleton from './BoardSkeleton.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { isFilterActive } from '../../domain/boardFilter.js';
-import { useBoardFilter } from '../../hooks/useBoardFilter.js';
+import { isFilterActive } from '../../domain/boards/boardFilter.js';
+import { useBoardFilter } from '../../hooks/boards/useBoardFilter.js';
 import IconButton from '../common/IconButton.js';
 import ScreenHeader from '../common/ScreenHeader.js';
 

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme.js';
-import { formatUpdateTime } from '../../domain/departureText.js';
+import { formatUpdateTime } from '../../domain/boards/departureText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';

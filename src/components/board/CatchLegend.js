@@ -1,4 +1,4 @@
-import { STATUS_NAMES } from '../../domain/departureText.js';
+import { STATUS_NAMES } from '../../domain/boards/departureText.js';
 import Card from '../common/Card.js';
 import LegendRow from './LegendRow.js';
 

@@ -5,7 +5,7 @@ import {
   formatCountdown,
   MAX_COUNTDOWN_MINUTES,
   STATUS_NAMES,
-} from '../../domain/departureText.js';
+} from '../../domain/boards/departureText.js';
 import { formatTimeOfDay } from '../../utils/chicagoTime.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';

@@ -1,6 +1,6 @@
-import { getSpokenTime } from '../../domain/departureText.js';
-import { useHolidayTripIds } from '../../hooks/useHolidayVehicles.js';
-import { useOpenDeparture } from '../../hooks/useOpenDeparture.js';
+import { getSpokenTime } from '../../domain/boards/departureText.js';
+import { useOpenDeparture } from '../../hooks/boards/useOpenDeparture.js';
+import { useHolidayTripIds } from '../../hooks/holiday/useHolidayVehicles.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import TimeChip from './TimeChip.js';
 

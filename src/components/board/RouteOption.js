@@ -1,5 +1,5 @@
 import { RADII } from '../../config/theme.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import RouteBadge from '../common/RouteBadge.js';
 import Touchable from '../common/Touchable.js';

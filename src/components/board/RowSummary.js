@@ -1,10 +1,10 @@
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TONES } from '../../config/theme.js';
-import { getRowNotes } from '../../domain/departureText.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
-import { useRouteDisruptions } from '../../hooks/useAlerts.js';
-import { useOpenDeparture } from '../../hooks/useOpenDeparture.js';
+import { getRowNotes } from '../../domain/boards/departureText.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { useRouteDisruptions } from '../../hooks/alerts/useAlerts.js';
+import { useOpenDeparture } from '../../hooks/boards/useOpenDeparture.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { ALERT_EFFECTS } from '../alerts/alertEffects.js';
 import AppText from '../common/AppText.js';

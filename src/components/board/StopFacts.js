@@ -1,9 +1,9 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { getOutageTitle } from '../../domain/alertSummary.js';
-import { getStepFreeText, getStopKind } from '../../domain/stopText.js';
-import { useElevatorOutages } from '../../hooks/useAlerts.js';
+import { getOutageTitle } from '../../domain/alerts/alertSummary.js';
+import { getStepFreeText, getStopKind } from '../../domain/stops/stopText.js';
+import { useElevatorOutages } from '../../hooks/alerts/useAlerts.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import Tag from '../common/Tag.js';

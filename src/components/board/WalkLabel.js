@@ -2,7 +2,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { formatWalk } from '../../domain/walkTime.js';
+import { formatWalk } from '../../domain/boards/walkTime.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { getReadableTextColor } from '../../utils/color.js';
 import AppText from './AppText.js';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
 import { describeFavorite } from '../../domain/favorites.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { removeFavorite } from '../../store/alerts/favoritesSlice.js';
 import DepartureRows from '../board/DepartureRows.js';

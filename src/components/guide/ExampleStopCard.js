@@ -1,5 +1,5 @@
 import { EXAMPLE_NOW } from '../../data/guide/examples.js';
-import { buildStopBoard } from '../../domain/stopBoard.js';
+import { buildStopBoard } from '../../domain/boards/stopBoard.js';
 import DepartureRows from '../board/DepartureRows.js';
 import StopHeading from '../board/StopHeading.js';
 import Card from '../common/Card.js';

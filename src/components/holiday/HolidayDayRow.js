@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import { formatCalendarDay, formatTimeOfDay, getChicagoInstant } from '../../utils/chicagoTime.js';

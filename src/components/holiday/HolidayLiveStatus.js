@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { describeHolidaySeason, HOLIDAY_VEHICLE_NAMES } from '../../domain/holidayService.js';
-import { useHolidayVehicles } from '../../hooks/useHolidayVehicles.js';
+import { useHolidayVehicles } from '../../hooks/holiday/useHolidayVehicles.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { selectIsOnline } from '../../store/appSlice.js';

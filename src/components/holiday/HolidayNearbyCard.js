@@ -1,7 +1,7 @@
 import { METERS_PER_MILE } from '../../config/constants.js';
 import { findNearbyHolidayVehicles, HOLIDAY_VEHICLE_NAMES } from '../../domain/holidayService.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
-import { useHolidayVehicles } from '../../hooks/useHolidayVehicles.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { useHolidayVehicles } from '../../hooks/holiday/useHolidayVehicles.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import HolidayCard from './HolidayCard.js';
 

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { SHADOWS, SPACING } from '../../config/theme.js';
-import { useAlertFeed, useElevatorOutages } from '../../hooks/useAlerts.js';
+import { useAlertFeed, useElevatorOutages } from '../../hooks/alerts/useAlerts.js';
 import Tag from '../common/Tag.js';
 
 /** Keeps the step-free filter's outage marks current, and explains them or says that they may be missing. */

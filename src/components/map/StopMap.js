@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { ALL_MODES } from '../../config/map.js';
+import { useSystemMap, useSystemOverlays } from '../../hooks/map/useSystemOverlays.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
-import { useSystemMap, useSystemOverlays } from '../../hooks/useSystemOverlays.js';
 import MapCanvas from './MapCanvas.js';
 
 const ZOOM = 14.8;

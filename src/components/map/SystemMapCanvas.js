@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { isStopShown } from '../../domain/map/systemStops.js';
-import { useElevatorOutages } from '../../hooks/useAlerts.js';
+import { useElevatorOutages } from '../../hooks/alerts/useAlerts.js';
+import { useSystemMap, useSystemOverlays } from '../../hooks/map/useSystemOverlays.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
-import { useSystemMap, useSystemOverlays } from '../../hooks/useSystemOverlays.js';
 import MapCanvas from './MapCanvas.js';
 import MapMarker from './MapMarker.js';
 import RiderSymbol from './RiderSymbol.js';

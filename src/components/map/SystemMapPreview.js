@@ -1,5 +1,5 @@
 import { RAIL_MODES } from '../../config/map.js';
-import { useSystemOverlays } from '../../hooks/useSystemOverlays.js';
+import { useSystemOverlays } from '../../hooks/map/useSystemOverlays.js';
 import MapCanvas from './MapCanvas.js';
 
 /** The West Side, the Loop and the lakefront. */

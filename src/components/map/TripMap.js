@@ -3,7 +3,7 @@ import { SPACING } from '../../config/theme.js';
 import { getLineColor } from '../../domain/map/lineColor.js';
 import { describeRide, layOutTrip } from '../../domain/map/tripGeometry.js';
 import { createTripOverlays } from '../../domain/map/tripOverlays.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import FollowingMap from './FollowingMap.js';

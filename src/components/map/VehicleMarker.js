@@ -1,5 +1,5 @@
 import { getGlidePosition } from '../../domain/map/tripGeometry.js';
-import { useGlide } from '../../hooks/useGlide.js';
+import { useGlide } from '../../hooks/map/useGlide.js';
 import MapMarker from './MapMarker.js';
 import VehicleSymbol from './VehicleSymbol.js';
 

@@ -1,8 +1,8 @@
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useMemo } from 'react';
 import { DOWNTOWN } from '../../config/map.js';
+import { useSystemMap, useSystemOverlays } from '../../hooks/map/useSystemOverlays.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
-import { useSystemMap, useSystemOverlays } from '../../hooks/useSystemOverlays.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import FollowingMap from './FollowingMap.js';
 import VehicleMarker from './VehicleMarker.js';

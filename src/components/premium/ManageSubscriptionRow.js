@@ -1,8 +1,8 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useDispatch } from 'react-redux';
 import { BILLING_MESSAGES, STORES } from '../../config/premium.js';
+import { useSubscription } from '../../hooks/premium/useSubscription.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSubscription } from '../../hooks/useSubscription.js';
 import { toastShown } from '../../store/appSlice.js';
 import ListRow from '../common/ListRow.js';
 

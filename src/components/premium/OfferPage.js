@@ -1,5 +1,5 @@
-import { usePurchase } from '../../hooks/usePurchase.js';
-import { useSubscription } from '../../hooks/useSubscription.js';
+import { usePurchase } from '../../hooks/premium/usePurchase.js';
+import { useSubscription } from '../../hooks/premium/useSubscription.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import Card from '../common/Card.js';
 import Screen from '../common/Screen.js';

@@ -1,5 +1,5 @@
-import { formatOfferPrice } from '../../domain/entitlement.js';
-import { useOffer } from '../../hooks/useOffer.js';
+import { formatOfferPrice } from '../../domain/premium/entitlement.js';
+import { useOffer } from '../../hooks/premium/useOffer.js';
 import Button from '../common/Button.js';
 import Footnote from '../common/Footnote.js';
 import BillingNotice from './BillingNotice.js';

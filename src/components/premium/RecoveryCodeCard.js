@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RADII, SPACING } from '../../config/theme.js';
-import { splitRecoveryCode } from '../../domain/recoveryCode.js';
+import { splitRecoveryCode } from '../../domain/premium/recoveryCode.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import { toastShown } from '../../store/appSlice.js';

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ActivityIndicator } from 'react-native';
 import { STORES } from '../../config/premium.js';
-import { useBillingAction } from '../../hooks/useBillingAction.js';
+import { useBillingAction } from '../../hooks/premium/useBillingAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { restorePremium } from '../../store/premium/billingThunks.js';

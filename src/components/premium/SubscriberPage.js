@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSubscription } from '../../hooks/useSubscription.js';
+import { useSubscription } from '../../hooks/premium/useSubscription.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import Screen from '../common/Screen.js';

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useDispatch } from 'react-redux';
 import { BILLING_MESSAGES } from '../../config/premium.js';
-import { useBillingAction } from '../../hooks/useBillingAction.js';
-import { useSubscription } from '../../hooks/useSubscription.js';
+import { useBillingAction } from '../../hooks/premium/useBillingAction.js';
+import { useSubscription } from '../../hooks/premium/useSubscription.js';
 import { toastShown } from '../../store/appSlice.js';
 import { refreshEntitlement } from '../../store/premium/billingThunks.js';
 import Notice from '../common/Notice.js';

@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useDispatch } from 'react-redux';
-import { useOrigin } from '../../hooks/useOrigin.js';
+import { useOrigin } from '../../hooks/boards/useOrigin.js';
 import { enableLocation } from '../../store/boards/locationTracking.js';
 import Card from '../common/Card.js';
 import ListRow from '../common/ListRow.js';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import { useSelector } from 'react-redux';
-import { isScheduleExpired } from '../../domain/offlineSchedule.js';
-import { useIsPremium } from '../../hooks/useIsPremium.js';
+import { isScheduleExpired } from '../../domain/boards/offlineSchedule.js';
+import { useIsPremium } from '../../hooks/premium/useIsPremium.js';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import { useNow } from '../../hooks/useNow.js';
-import { usePremiumGate } from '../../hooks/usePremiumGate.js';
 import { selectOfflineSchedule } from '../../store/boards/offlineScheduleSlice.js';
 import { formatDate } from '../../utils/chicagoTime.js';
 import ListRow from '../common/ListRow.js';

@@ -1,5 +1,5 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
-import { getAgencyId } from '../../domain/alerts.js';
+import { getAgencyId } from '../../domain/alerts/alerts.js';
 import Notice from '../common/Notice.js';
 
 /** At a step-free station, warns that an outage would go unseen while useAlertFeed's `feed` is failing. */

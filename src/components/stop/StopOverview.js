@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { findStopAlerts, isDisruption } from '../../domain/alerts.js';
-import { useAlertFeed } from '../../hooks/useAlerts.js';
+import { findStopAlerts, isDisruption } from '../../domain/alerts/alerts.js';
+import { useAlertFeed } from '../../hooks/alerts/useAlerts.js';
 import AlertBanner from '../alerts/AlertBanner.js';
 import AlertRow from '../alerts/AlertRow.js';
 import OutageNotice from '../alerts/OutageNotice.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { findTransfers } from '../../domain/transfers.js';
+import { findTransfers } from '../../domain/stops/transfers.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import AppText from '../common/AppText.js';
 import RouteBadge from '../common/RouteBadge.js';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { getDepartureTime } from '../../domain/catchStatus.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
-import { useConnections } from '../../hooks/useConnections.js';
+import { getDepartureTime } from '../../domain/boards/catchStatus.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { useConnections } from '../../hooks/trip/useConnections.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { createUseStyles } from '../../hooks/useTheme.js';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
-import { describeTime } from '../../domain/catchStatus.js';
-import { getSpokenTime } from '../../domain/departureText.js';
-import { getWalk } from '../../domain/walkTime.js';
+import { describeTime } from '../../domain/boards/catchStatus.js';
+import { getSpokenTime } from '../../domain/boards/departureText.js';
+import { getWalk } from '../../domain/boards/walkTime.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { createUseStyles, useTheme } from '../../hooks/useTheme.js';

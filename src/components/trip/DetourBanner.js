@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { findRouteDetours } from '../../domain/alerts.js';
+import { findRouteDetours } from '../../domain/alerts/alerts.js';
 import { useNow } from '../../hooks/useNow.js';
 import { selectActiveAlerts } from '../../store/alerts/alertsSlice.js';
 import AlertBanner from '../alerts/AlertBanner.js';

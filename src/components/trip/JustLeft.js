@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { BOARD_REFRESH_MS, MINUTE_MS } from '../../config/constants.js';
-import { getDepartureTime } from '../../domain/catchStatus.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getDepartureTime } from '../../domain/boards/catchStatus.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePolledThunk } from '../../hooks/usePolledThunk.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';

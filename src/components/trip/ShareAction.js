@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { usePremiumGate } from '../../hooks/usePremiumGate.js';
+import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import { toastShown } from '../../store/appSlice.js';
 import { shareTrip } from '../../store/trip/shareThunks.js';
 import ActionTile from '../common/ActionTile.js';

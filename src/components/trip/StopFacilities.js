@@ -1,7 +1,7 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../config/theme.js';
-import { getOutageTitle } from '../../domain/alertSummary.js';
+import { getOutageTitle } from '../../domain/alerts/alertSummary.js';
 import { getLineColor } from '../../domain/map/lineColor.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { formatList } from '../../utils/text.js';

@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { useStopFacilities } from '../../hooks/useStopFacilities.js';
+import { useStopFacilities } from '../../hooks/trip/useStopFacilities.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import { formatClockTime, formatTimeOfDay } from '../../utils/chicagoTime.js';
 import AppText from '../common/AppText.js';

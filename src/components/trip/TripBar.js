@@ -3,18 +3,18 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RADII, SHADOWS, SPACING } from '../../config/theme.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import {
   describeTrip,
   formatStopsLeft,
   getSpokenArrival,
   getTripAnnouncement,
   hasArrivalTime,
-} from '../../domain/tripText.js';
+} from '../../domain/trip/tripText.js';
+import { useTripProgress } from '../../hooks/trip/useTripProgress.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNow } from '../../hooks/useNow.js';
 import { createUseStyles, useTheme } from '../../hooks/useTheme.js';
-import { useTripProgress } from '../../hooks/useTripProgress.js';
 import { tripDismissed } from '../../store/trip/tripSlice.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
 import AppText from '../common/AppText.js';

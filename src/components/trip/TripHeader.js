@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme.js';
-import { getSpokenRouteName } from '../../domain/routeNames.js';
-import { describeArrival, getSpokenArrival, hasArrivalTime } from '../../domain/tripText.js';
+import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { describeArrival, getSpokenArrival, hasArrivalTime } from '../../domain/trip/tripText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { getMissLikelihood, needsReplacement } from '../../domain/replacementRide.js';
+import { getMissLikelihood, needsReplacement } from '../../domain/trip/replacementRide.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { selectTripRefresh } from '../../store/trip/tripRefreshSlice.js';

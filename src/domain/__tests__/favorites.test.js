@@ -1,6 +1,6 @@
 import { createStopList, STOPS } from '../../__tests__/support/testNetwork.js';
 import { describeFavorite, describeFavoriteLimit, insertFavorite } from '../favorites.js';
-import { createStopCatalog } from '../stopCatalog.js';
+import { createStopCatalog } from '../stops/stopCatalog.js';
 
 test('insertFavorite moves an existing favorite and renumbers every position', () => {
   const favorites = ['a', 'b', 'c'].map((id, position) => ({ id, position }));

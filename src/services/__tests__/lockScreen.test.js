@@ -2,8 +2,8 @@ import { createLiveActivity } from 'expo-widgets';
 import { Platform } from 'react-native';
 import { createFollowedTrip, getEpochAfterStart } from '../../__tests__/support/tripRecords.js';
 import { listTexts, runLayout } from '../../__tests__/support/widgetRuntime.js';
-import { getLockScreenContent } from '../../domain/lockScreenContent.js';
-import { getTripProgress } from '../../domain/tripProgress.js';
+import { getTripProgress } from '../../domain/trip/tripProgress.js';
+import { getLockScreenContent } from '../../domain/widgets/lockScreenContent.js';
 import { createLockScreen } from '../lockScreen.js';
 
 const mockActivity = { getInstances: jest.fn(), start: jest.fn() };

@@ -5,8 +5,8 @@ import { createDeparture, START_TIME } from '../../__tests__/support/records.js'
 import { createStopList, STOPS } from '../../__tests__/support/testNetwork.js';
 import { listTexts, listViewProps, runLayout } from '../../__tests__/support/widgetRuntime.js';
 import { COLORS } from '../../config/theme.js';
-import { createStopCatalog } from '../../domain/stopCatalog.js';
-import { buildWidgetTimeline } from '../../domain/widgetTimeline.js';
+import { createStopCatalog } from '../../domain/stops/stopCatalog.js';
+import { buildWidgetTimeline } from '../../domain/widgets/widgetTimeline.js';
 import { createWidgets } from '../widgets.js';
 
 const mockWidget = { updateTimeline: jest.fn() };

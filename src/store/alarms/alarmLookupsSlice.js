@@ -6,9 +6,9 @@ import {
   mergeDepartures,
   planDepartureRequests,
   resolveOccurrence,
-} from '../../domain/alarmDepartures.js';
-import { MAX_SCHEDULED_ALARMS } from '../../domain/alarmNotifications.js';
-import { listOccurrences, OCCURRENCE_LIFETIME_MS } from '../../domain/alarmSchedule.js';
+} from '../../domain/alarms/alarmDepartures.js';
+import { MAX_SCHEDULED_ALARMS } from '../../domain/alarms/alarmNotifications.js';
+import { listOccurrences, OCCURRENCE_LIFETIME_MS } from '../../domain/alarms/alarmSchedule.js';
 import { fetchStopDepartures } from '../boards/departuresApi.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
 import { selectAlarms } from './alarmsSlice.js';

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { alarmSchema, enableAlarm } from '../../domain/alarmSchedule.js';
+import { alarmSchema, enableAlarm } from '../../domain/alarms/alarmSchedule.js';
 import { toastShown } from '../appSlice.js';
 import { createLenientArraySchema } from '../schemas.js';
 

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { notificationRecordSchema } from '../../domain/notificationChanges.js';
+import { notificationRecordSchema } from '../../domain/alarms/notificationChanges.js';
 
 /** What has been handed to the system. Being stored, it prevents duplicates after a restart. */
 export const notificationsSlice = createSlice({

@@ -1,4 +1,4 @@
-import { getLockScreenContent } from '../../domain/lockScreenContent.js';
+import { getLockScreenContent } from '../../domain/widgets/lockScreenContent.js';
 import { selectIsForeground } from '../appSlice.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
 import { selectFollowedTrip, selectTripProgress } from '../trip/tripSlice.js';

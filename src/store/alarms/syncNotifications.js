@@ -1,6 +1,6 @@
-import { planAlarmNotifications } from '../../domain/alarmNotifications.js';
-import { getNotificationChanges } from '../../domain/notificationChanges.js';
-import { planDetourNotifications, planStopAlert } from '../../domain/tripNotifications.js';
+import { planAlarmNotifications } from '../../domain/alarms/alarmNotifications.js';
+import { getNotificationChanges } from '../../domain/alarms/notificationChanges.js';
+import { planDetourNotifications, planStopAlert } from '../../domain/alarms/tripNotifications.js';
 import { selectAlerts } from '../alerts/alertsSlice.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
 import { getStopCatalog } from '../stopCatalog.js';

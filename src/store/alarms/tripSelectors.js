@@ -1,4 +1,4 @@
-import { findTriggerStop } from '../../domain/tripNotifications.js';
+import { findTriggerStop } from '../../domain/alarms/tripNotifications.js';
 import { selectNow } from '../appSlice.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
 import { selectFollowedTrip, selectTripProgress } from '../trip/tripSlice.js';

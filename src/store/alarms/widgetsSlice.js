@@ -1,7 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { HOUR_MS, MINUTE_MS } from '../../config/constants.js';
-import { buildWidgetTimeline, getWidgetFavorites, WINDOW_MS } from '../../domain/widgetTimeline.js';
+import {
+  buildWidgetTimeline,
+  getWidgetFavorites,
+  WINDOW_MS,
+} from '../../domain/widgets/widgetTimeline.js';
 import { selectFavorites } from '../alerts/favoritesSlice.js';
 import { departureSchema, fetchStopDepartures } from '../boards/departuresApi.js';
 import {

@@ -7,7 +7,7 @@ import {
   indexOutagesByStopId,
   isAlertActive,
   reconcileAlerts,
-} from '../../domain/alerts.js';
+} from '../../domain/alerts/alerts.js';
 import { api, fetchQuery } from '../api.js';
 import { selectNow } from '../appSlice.js';
 import { createLenientArraySchema } from '../schemas.js';

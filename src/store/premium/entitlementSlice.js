@@ -3,7 +3,7 @@ import {
   entitlementSchema,
   isEntitledToPremium,
   isOutdatedLapse,
-} from '../../domain/entitlement.js';
+} from '../../domain/premium/entitlement.js';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createShareContent } from '../../domain/tripShare.js';
+import { createShareContent } from '../../domain/trip/tripShare.js';
 import { api, fetchQuery, sendMutation } from '../api.js';
 import { selectShareCodes, shareCreated, shareDeleted } from './shareSlice.js';
 import { selectFollowedTrip, selectTripProgress, shareTokenChanged } from './tripSlice.js';

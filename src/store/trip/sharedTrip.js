@@ -1,4 +1,4 @@
-import { applyTripUpdate, createTrip, getStopTime } from '../../domain/tripState.js';
+import { applyTripUpdate, createTrip, getStopTime } from '../../domain/trip/tripState.js';
 import { getStopCatalog } from '../stopCatalog.js';
 import { fetchShare } from './shareThunks.js';
 import { fetchTripUpdate } from './tripApi.js';

@@ -1,13 +1,13 @@
 import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { MINUTE_MS } from '../../config/constants.js';
-import { getTripProgress } from '../../domain/tripProgress.js';
+import { getTripProgress } from '../../domain/trip/tripProgress.js';
 import {
   advanceTrip,
   applyTripUpdate,
   getStopTime,
   isTripInProgress,
-} from '../../domain/tripState.js';
+} from '../../domain/trip/tripState.js';
 import { clockTicked } from '../appSlice.js';
 import { createLenientArraySchema } from '../schemas.js';
 import { followedTripSchema } from './tripSchemas.js';

@@ -1,11 +1,11 @@
-import { getRecentDepartures, RECENT_WINDOW_MS } from '../../domain/recentDepartures.js';
+import { getRecentDepartures, RECENT_WINDOW_MS } from '../../domain/trip/recentDepartures.js';
 import {
   chooseReplacementRide,
   getReplacementCandidates,
   getReplacementOrigin,
-} from '../../domain/replacementRide.js';
-import { createTrip, getExpectedTime } from '../../domain/tripState.js';
-import { getVehicleNoun } from '../../domain/tripText.js';
+} from '../../domain/trip/replacementRide.js';
+import { createTrip, getExpectedTime } from '../../domain/trip/tripState.js';
+import { getVehicleNoun } from '../../domain/trip/tripText.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
 import { toastDismissed, toastShown } from '../appSlice.js';
 import { fetchStopDepartures } from '../boards/departuresApi.js';

@@ -4,7 +4,7 @@ import {
   describeWidgetLine,
   getWidgetTimeCount,
   listWidgetLines,
-} from '../../domain/widgetLines.js';
+} from '../../domain/widgets/widgetLines.js';
 import DepartureRow from './DepartureRow.js';
 import WidgetMessage from './WidgetMessage.js';
 import WidgetText from './WidgetText.js';

@@ -3,7 +3,7 @@ import { createStopList, STOPS } from '../../../__tests__/support/testNetwork.js
 import { ALL_MODES, MAP_FONTS } from '../../../config/map.js';
 import { COLORS } from '../../../config/theme.js';
 import { getContrastRatio } from '../../../utils/color.js';
-import { createStopCatalog } from '../../stopCatalog.js';
+import { createStopCatalog } from '../../stops/stopCatalog.js';
 import { createCollection } from '../features.js';
 import { getLineColor } from '../lineColor.js';
 import { createBusLineLayers, createRailLineLayers } from '../lineLayers.js';
