@@ -34,7 +34,7 @@ test('a scheduled departure has the documented shape', async () => {
         cancelled: false,
         untracked: false,
         trainNumber: null,
-        express: false,
+        express: null,
       },
     ],
     nextDepartures: [],
@@ -190,6 +190,17 @@ test('a Metra departure has its train number, a clean headsign and whether it ru
     },
     { tripId: 'metra:20270112:BNSF:1202', trainNumber: '1202', express: true },
   ]);
+});
+
+test('a train that skips one station is neither express nor all-stops', async () => {
+  const stopIds = ['AURORA', 'NAPERVILLE', 'BERWYN', '35TH', 'CUS'];
+  const trips = [
+    createMetraTrip('BNSF_BN1200_V4_A', '14:00'),
+    createMetraTrip('BNSF_BN1202_V4_A', '12:00', { stopIds }),
+  ];
+  const api = await startTestServer({ metra: createMetraTables(trips) });
+
+  expect(await api.getDepartures('metra:NAPERVILLE')).toMatchObject([{ express: null }]);
 });
 
 test('unknown ids, platforms and entrances are reported without failing the other stops', async () => {

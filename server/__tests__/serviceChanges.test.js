@@ -86,15 +86,53 @@ describe('detours and skipped stops', () => {
       { stopId: 'cta:9', scheduledAt: toIso('12:19'), predictedAt: toIso('12:19') },
     ]);
   });
+});
 
-  test('a detour stop that is next has the sequence of the scheduled stop before it', async () => {
-    const update = createTripUpdate(DETOURED_BUS, [
-      ['9', '12:19'],
-      ['4', '12:35'],
+describe('a detour stop', () => {
+  const BUS_ID = 'cta:20270112:22:1:43200';
+  const STOP_UPDATES = [
+    ['2', '12:11'],
+    ['9', '12:19'],
+    ['4', '12:35'],
+  ];
+  const createFeeds = (passedCount) => ({
+    ctaTrips: [createTripUpdate(DETOURED_BUS, STOP_UPDATES.slice(passedCount))],
+  });
+
+  test('is in the stop times, after the stop that it replaces', async () => {
+    const api = await startWithFeeds('12:05', createFeeds(0));
+
+    expect((await api.getTrip(BUS_ID)).stopTimes.slice(2, 5)).toMatchObject([
+      { stopId: 'cta:3', sequence: 3, skipped: true },
+      { stopName: 'LaSalle & North', sequence: 3.001, predictedAt: toIso('12:19') },
+      { stopId: 'cta:4', sequence: 4 },
     ]);
-    const api = await startWithFeeds('12:15', { ctaTrips: [update] });
+  });
 
-    expect(await api.getDepartures('cta:9')).toMatchObject([{ sequence: 3 }]);
+  test('has the same sequence as a departure', async () => {
+    const api = await startWithFeeds('12:15', createFeeds(1));
+
+    expect(await api.getDepartures('cta:9')).toMatchObject([{ sequence: 3.001 }]);
+  });
+
+  test.each([
+    ['is next', '12:15', 1, false],
+    ['has left the feed', '12:20', 2, true],
+  ])('that %s keeps its sequence', async (_name, time, passedCount, passed) => {
+    const api = await startWithFeeds('12:05', createFeeds(0));
+    api.setTime(time);
+    await api.publish(createFeeds(passedCount));
+
+    expect((await api.getTrip(BUS_ID)).stopTimes[3]).toMatchObject({ sequence: 3.001, passed });
+  });
+
+  test('is removed when the detour ends before the bus reaches it', async () => {
+    const api = await startWithFeeds('12:05', createFeeds(0));
+    await api.publish({ ctaTrips: [createTripUpdate(BUS, [['2', '12:11']])] });
+
+    expect((await api.getTrip(BUS_ID)).stopTimes.map(({ stopId }) => stopId)).not.toContain(
+      'cta:9',
+    );
   });
 });
 

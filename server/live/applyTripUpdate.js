@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../timetable/serviceDates.js';
 import { getScheduledTime } from '../timetable/serviceDay.js';
+import { mergeDetourStops } from './detourStops.js';
 import { createLiveTrip, getPassingTime, MAX_FEED_AGE_MS } from './liveTrip.js';
 import { findPublicStop, matchStop } from './matchStops.js';
 
@@ -16,14 +17,13 @@ function matchStopUpdates(timetable, instance, stopUpdates) {
     if (position !== -1) {
       updatesByPosition[position] = update;
       lastPosition = position;
+      for (const detourStop of detourStops) detourStop.position ??= Math.max(position - 1, 0);
     } else if (update.time !== null) {
       const stop = findPublicStop(timetable, instance.pattern.route, update.gtfsStopId);
-      if (stop) detourStops.push({ stopId: stop.id, time: update.time, position: lastPosition });
+      if (stop) detourStops.push({ stopId: stop.id, time: update.time, position: null });
     }
   }
-  // A detour stop takes the position of the scheduled stop before it.
-  const leadingPosition = Math.max(updatesByPosition.findIndex(Boolean) - 1, 0);
-  for (const detourStop of detourStops) detourStop.position ??= leadingPosition;
+  for (const detourStop of detourStops) detourStop.position ??= lastPosition;
   return { updatesByPosition, detourStops };
 }
 
@@ -97,7 +97,6 @@ export function applyTripUpdate({ agency, timetable, instance, update, previous,
 
   const stopUpdates = liveTrip.isCancelled ? [] : update.stopUpdates;
   const { updatesByPosition, detourStops } = matchStopUpdates(timetable, instance, stopUpdates);
-  liveTrip.detourStops = detourStops;
   const firstUpdated = updatesByPosition.findIndex(Boolean);
   if (firstUpdated !== -1) {
     const updateTime = Math.min(update.timestamp ?? feedTime, feedTime);
@@ -114,5 +113,6 @@ export function applyTripUpdate({ agency, timetable, instance, update, previous,
     }
   }
   recordPassedStops(liveTrip, history, feedTime);
+  liveTrip.detourStops = mergeDetourStops(liveTrip, detourStops, history.detourStops, feedTime);
   return liveTrip;
 }

@@ -6,7 +6,7 @@ import { getScheduledEnd } from '../timetable/serviceDay.js';
  *   times             by stop position: the prediction, or the time of passing; NaN when unknown
  *   passedCount       the vehicle has left every position below this
  *   skippedPositions  positions that the vehicle will not serve
- *   detourStops       [{ stopId, time, position }]: stops served outside the pattern
+ *   detourStops       stops served outside the pattern; see detourStops.js
  *   updatedAt         the time of the last prediction, or null
  *   expiresAt         when the predictions stop being served
  *   missingSince      the first feed time without the trip, or null
@@ -14,6 +14,8 @@ import { getScheduledEnd } from '../timetable/serviceDay.js';
 
 export const MAX_FEED_AGE_MS = 3 * MINUTE_MS;
 export const FINISHED_TRIP_RETENTION_MS = 2 * HOUR_MS;
+/** A stop leaves the feed as the vehicle pulls in, a little before the predicted time. */
+export const PASSING_TOLERANCE_MS = MINUTE_MS;
 
 export const isFeedLive = (feedTime, now) => feedTime !== null && now - feedTime <= MAX_FEED_AGE_MS;
 

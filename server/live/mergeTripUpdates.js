@@ -1,20 +1,18 @@
 import { parseTripUpdate } from '../feeds/parseEntities.js';
-import { MINUTE_MS } from '../timetable/serviceDates.js';
 import { getScheduledTime } from '../timetable/serviceDay.js';
 import { createAddedInstance, identifyAddedTrip, indexAddedTrips } from './addedTrips.js';
 import { applyTripUpdate } from './applyTripUpdate.js';
+import { markDetourStopPassed } from './detourStops.js';
 import { forEachEntity } from './forEachEntity.js';
 import {
   FINISHED_TRIP_RETENTION_MS,
   getEndTime,
   getPassingTime,
   MAX_FEED_AGE_MS,
+  PASSING_TOLERANCE_MS,
 } from './liveTrip.js';
 import { matchStop } from './matchStops.js';
 import { matchTrip } from './matchTrip.js';
-
-/** A vehicle leaves the feed as it pulls into its last stop, a little before the predicted time. */
-const ARRIVAL_TOLERANCE_MS = MINUTE_MS;
 
 /** Returns a trip's record after a feed that lacks it: unchanged, or finished if it was due to. */
 function carryMissingTrip(liveTrip, feedTime) {
@@ -23,14 +21,14 @@ function carryMissingTrip(liveTrip, feedTime) {
   const hasArrived =
     passedCount < times.length &&
     feedTime - missingSince <= MAX_FEED_AGE_MS &&
-    times.at(-1) <= feedTime + ARRIVAL_TOLERANCE_MS;
+    times.at(-1) <= feedTime + PASSING_TOLERANCE_MS;
   if (!hasArrived) return liveTrip.missingSince ? liveTrip : { ...liveTrip, missingSince };
 
   return {
     ...liveTrip,
     missingSince,
     passedCount: times.length,
-    detourStops: [],
+    detourStops: liveTrip.detourStops.map((stop) => markDetourStopPassed(stop, feedTime)),
     times: times.map((time, position) =>
       liveTrip.skippedPositions.includes(position)
         ? NaN

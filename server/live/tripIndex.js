@@ -21,11 +21,16 @@ function findTrackedModes(timetable, liveTrips, feedTime) {
 /** Returns the boardings that no timetable pattern has: an added trip's, and a detour's. */
 function getUnscheduledBoardings(timetable, { instance, times, detourStops, missingSince }) {
   if (!instance.isAdded) return detourStops;
-  const { stopIds, canBoard } = instance.pattern;
+  const { stopIds, sequences, canBoard } = instance.pattern;
   // The timetable has the GTFS trip id, so the vehicle now runs under a scheduled trip's id.
   if (missingSince !== null && timetable.getTripPattern(getGtfsTripId(instance))) return [];
   return stopIds
-    .map((stopId, position) => ({ stopId, time: times[position], position }))
+    .map((stopId, position) => ({
+      stopId,
+      time: times[position],
+      position,
+      sequence: sequences[position],
+    }))
     .filter(({ time, position }) => canBoard[position] && !Number.isNaN(time));
 }
 

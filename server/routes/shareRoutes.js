@@ -6,7 +6,7 @@ import { validateRequest } from '../middleware/validateRequest.js';
 const shareSchema = z.object({
   tripId: z.string().max(200),
   alightStopId: z.string().max(100),
-  alightSequence: z.int32().nonnegative(),
+  alightSequence: z.number().nonnegative(),
 });
 
 const getShareRequest = (request) => ({ code: request.params.code, clientAddress: request.ip });

@@ -29,7 +29,7 @@ function toDeparture(boarding, snapshot, now) {
     stopId: boarding.stopId,
     routeId: pattern.route.id,
     headsign: pattern.headsigns[position],
-    sequence: pattern.sequences[position],
+    sequence: boarding.sequence,
     scheduledAt: formatInstant(boarding.scheduledTime),
     predictedAt: formatInstant(predictedTime),
     realtime: predictedTime !== null,
@@ -37,7 +37,7 @@ function toDeparture(boarding, snapshot, now) {
     cancelled: boarding.isCancelled,
     untracked: isUntracked(boarding, snapshot, now),
     trainNumber: instance.trainNumber,
-    express: pattern.expressFlags?.[position] ?? false,
+    express: pattern.expressFlags?.[position] ?? null,
   };
 }
 

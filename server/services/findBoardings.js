@@ -46,6 +46,7 @@ function createBoarding(snapshot, now, time, instance, position, liveTrip) {
     return null;
   return {
     stopId: instance.pattern.stopIds[position],
+    sequence: instance.pattern.sequences[position],
     time,
     instance,
     position,
@@ -86,8 +87,9 @@ export function findUnscheduledBoardings(snapshot, stopId, range, now) {
     .filter(
       ({ time, liveTrip }) => range.from <= time && time <= range.to && now <= liveTrip.expiresAt,
     )
-    .map(({ time, position, liveTrip }) => ({
+    .map(({ time, position, sequence, liveTrip }) => ({
       stopId,
+      sequence,
       time,
       instance: liveTrip.instance,
       position,

@@ -21,27 +21,50 @@ export function toVehiclePosition(vehicle, now) {
   return { vehicleId, tripId, ...position, updatedAt: formatInstant(updatedAt) };
 }
 
-function describeTrip(trip, now) {
-  const { timetable, instance, liveTrip, vehicle } = trip;
+const getStopName = (timetable, stopId) => timetable.getStop(stopId)?.name ?? stopId;
+
+function describePatternStops(trip, now) {
+  const { timetable, instance, liveTrip } = trip;
   const { pattern } = instance;
   const passedCount = countPassedStops(trip);
+  return pattern.stopIds.map((stopId, position) => ({
+    tripId: instance.id,
+    stopId,
+    stopName: getStopName(timetable, stopId),
+    sequence: pattern.sequences[position],
+    headsign: pattern.headsigns[position],
+    scheduledAt: formatInstant(getScheduledTime(instance, position)),
+    predictedAt: formatInstant(liveTrip ? getLiveTime(liveTrip, position, now) : null),
+    passed: position < passedCount,
+    skipped: liveTrip?.skippedPositions.includes(position) ?? false,
+    canAlight: pattern.canAlight[position],
+  }));
+}
+
+function describeDetourStops({ timetable, instance, liveTrip }, now) {
+  return (liveTrip?.detourStops ?? []).map(({ stopId, sequence, position, time, isPassed }) => ({
+    tripId: instance.id,
+    stopId,
+    stopName: getStopName(timetable, stopId),
+    sequence,
+    headsign: instance.pattern.headsigns[position],
+    scheduledAt: formatInstant(time),
+    predictedAt: formatInstant(isPassed || now <= liveTrip.expiresAt ? time : null),
+    passed: isPassed || position + 1 < liveTrip.passedCount,
+    skipped: false,
+    canAlight: true,
+  }));
+}
+
+function describeTrip(trip, now) {
+  const { instance, liveTrip, vehicle } = trip;
+  const stopTimes = [...describePatternStops(trip, now), ...describeDetourStops(trip, now)];
   const positionTime = vehicle?.position ? vehicle.updatedAt : 0;
   const hasPredictions = now <= liveTrip?.expiresAt && liveTrip.updatedAt !== null;
 
   return {
-    stopTimes: pattern.stopIds.map((stopId, position) => ({
-      tripId: instance.id,
-      stopId,
-      stopName: timetable.getStop(stopId)?.name ?? stopId,
-      sequence: pattern.sequences[position],
-      headsign: pattern.headsigns[position],
-      scheduledAt: formatInstant(getScheduledTime(instance, position)),
-      predictedAt: formatInstant(liveTrip ? getLiveTime(liveTrip, position, now) : null),
-      passed: position < passedCount,
-      skipped: liveTrip?.skippedPositions.includes(position) ?? false,
-      canAlight: pattern.canAlight[position],
-    })),
-    routeId: pattern.route.id,
+    stopTimes: stopTimes.sort((a, b) => a.sequence - b.sequence),
+    routeId: instance.pattern.route.id,
     cancelled: Boolean(liveTrip?.isCancelled || (vehicle?.isCancelled && !hasPredictions)),
     updatedAt: formatInstant(Math.max(liveTrip?.updatedAt ?? 0, positionTime) || null),
   };

@@ -21,7 +21,10 @@ function countStationsBetween(routePatterns, fromStopId, toStopId) {
   return stationCount;
 }
 
-/** Returns, for each stop position of `pattern`, whether the rest of the trip runs express. */
+/**
+ * Returns, for each stop position of `pattern`, how the rest of the trip runs: true for express,
+ * false for all stops, and null for a local that passes a station or two.
+ */
 export function getExpressFlags(pattern, patterns) {
   const routePatterns = patterns.filter(({ route }) => route === pattern.route);
   const { stopIds } = pattern;
@@ -29,7 +32,8 @@ export function getExpressFlags(pattern, patterns) {
   let skippedCount = 0;
   for (let position = stopIds.length - 2; position >= 0; position -= 1) {
     skippedCount += countStationsBetween(routePatterns, stopIds[position], stopIds[position + 1]);
-    flags[position] = skippedCount >= MIN_EXPRESS_SKIPPED_COUNT;
+    if (skippedCount >= MIN_EXPRESS_SKIPPED_COUNT) flags[position] = true;
+    else if (skippedCount > 0) flags[position] = null;
   }
   return flags;
 }

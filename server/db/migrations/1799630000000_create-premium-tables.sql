@@ -20,7 +20,7 @@ CREATE TABLE shares (
   secret_hash bytea NOT NULL,
   trip_id text NOT NULL,
   alight_stop_id text NOT NULL,
-  alight_sequence integer NOT NULL,
+  alight_sequence double precision NOT NULL,
   expires_at timestamptz NOT NULL
 );
 

@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
 import { TRIP_REFRESH_MS } from '../../config/trip.js';
-import { canAlightAt, findBoardStopTime, getOnwardStopTimes } from '../../domain/trip/alighting.js';
-import { getStopTime } from '../../domain/trip/tripState.js';
+import { canAlightAt, getOnwardStopTimes } from '../../domain/trip/alighting.js';
+import { findMatchingStopTime, getStopTime } from '../../domain/trip/tripState.js';
 import { usePolledThunk } from '../../hooks/usePolledThunk.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { selectIsOnline } from '../../store/appSlice.js';
@@ -40,10 +40,9 @@ const AlightingPicker = ({ departure }) => {
   });
   const update = isFollowed ? followedTrip : data;
 
-  const boardStopTime = update && findBoardStopTime(update.stopTimes, departure);
+  const boardStopTime = update && findMatchingStopTime(update.stopTimes, departure);
   const cancelled = update ? update.cancelled : departure.cancelled;
-  const predictedAt =
-    boardStopTime?.stopId === departure.stopId ? boardStopTime.predictedAt : departure.predictedAt;
+  const { predictedAt } = boardStopTime ?? departure;
   const summary = (
     <DepartureSummary
       departure={{ ...departure, cancelled, predictedAt, realtime: predictedAt !== null }}

@@ -1,15 +1,5 @@
-import { findMatchingStopTime } from './tripState.js';
-
 export const canAlightAt = (stopTime) =>
   stopTime.canAlight && !stopTime.skipped && !stopTime.passed;
-
-/** A detour stop is not among the stop times; its departure has the sequence of the stop before it. */
-export function findBoardStopTime(stopTimes, departure) {
-  return (
-    findMatchingStopTime(stopTimes, departure) ??
-    stopTimes.find(({ sequence }) => sequence === departure.sequence)
-  );
-}
 
 /** Returns the stop times that the vehicle has still to reach after boardSequence. */
 export const getOnwardStopTimes = (stopTimes, boardSequence) =>

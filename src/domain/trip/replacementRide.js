@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../config/constants.js';
 import { isDependable } from '../boards/catchStatus.js';
-import { findAlightStopTime, findBoardStopTime } from './alighting.js';
-import { getExpectedTime } from './tripState.js';
+import { findAlightStopTime } from './alighting.js';
+import { findMatchingStopTime, getExpectedTime } from './tripState.js';
 
 const CANDIDATES_PER_HEADSIGN = 2;
 const MAX_CANDIDATE_COUNT = 8;
@@ -48,7 +48,7 @@ export function getReplacementCandidates(departures, { routeId, tripId }, earlie
 export function chooseReplacementRide(candidates, alightStopId) {
   const rides = candidates.flatMap(({ departure, update }) => {
     const boardStopTime =
-      update && !update.cancelled && findBoardStopTime(update.stopTimes, departure);
+      update && !update.cancelled && findMatchingStopTime(update.stopTimes, departure);
     const alightStopTime =
       boardStopTime && findAlightStopTime(update.stopTimes, boardStopTime.sequence, alightStopId);
     return alightStopTime ? [{ departure, update, boardStopTime, alightStopTime }] : [];

@@ -15,7 +15,7 @@ export const departureSchema = z.object({
   predictedAt: instantSchema.nullable().default(null),
   realtime: z.boolean(),
   vehicleId: z.string().nullable().default(null),
-  sequence: z.int().nullable().default(null),
+  sequence: z.number().nullable().default(null),
   cancelled: z.boolean().default(false),
   untracked: z.boolean().default(false),
   trainNumber: z.string().nullish(),

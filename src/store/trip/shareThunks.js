@@ -25,7 +25,7 @@ const { createShare, getShare, deleteShare } = api.injectEndpoints({
       responseSchema: z.object({
         tripId: z.string(),
         alightStopId: z.string(),
-        alightSequence: z.int(),
+        alightSequence: z.number(),
       }),
     }),
     deleteShare: build.mutation({

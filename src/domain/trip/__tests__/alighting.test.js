@@ -1,7 +1,8 @@
 import { createDeparture } from '../../../__tests__/support/records.js';
 import { STOPS } from '../../../__tests__/support/testNetwork.js';
 import { createFollowedTrip, createTripUpdate } from '../../../__tests__/support/tripRecords.js';
-import { findAdjacentStopTimes, findBoardStopTime, findUsualStopTime } from '../alighting.js';
+import { findAdjacentStopTimes, findUsualStopTime } from '../alighting.js';
+import { findMatchingStopTime } from '../tripState.js';
 
 const createRide = (boardStop, alightStop, headsign = '95th/Dan Ryan') => ({
   routeId: 'cta:Red',
@@ -37,19 +38,13 @@ describe('findUsualStopTime', () => {
   });
 });
 
-describe('findBoardStopTime', () => {
+describe('findMatchingStopTime', () => {
   test('it tells the two visits of a Loop trip apart', () => {
     const { stopTimes } = createTripUpdate({ stopChanges: { 7: { stopId: STOPS.belmont.id } } });
 
     expect(
-      findBoardStopTime(stopTimes, createDeparture({ inMinutes: 20, sequence: 7 })).sequence,
+      findMatchingStopTime(stopTimes, createDeparture({ inMinutes: 20, sequence: 7 })).sequence,
     ).toBe(7);
-  });
-
-  test('it uses the sequence of a departure from a detour stop', () => {
-    const departure = createDeparture({ stopId: 'cta:detour', sequence: 3 });
-
-    expect(findBoardStopTime(createTripUpdate().stopTimes, departure).sequence).toBe(3);
   });
 });
 
