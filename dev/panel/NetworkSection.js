@@ -1,6 +1,6 @@
 import Card from '../../src/components/common/Card.js';
 import Chip from '../../src/components/common/Chip.js';
-import { AGENCY_NAMES } from '../../src/domain/alerts/alertText.js';
+import { AGENCY_NAMES } from '../../src/domain/agencies.js';
 import ChipGroup from './ChipGroup.js';
 import ChoiceGroup from './ChoiceGroup.js';
 import FakeSwitch from './FakeSwitch.js';

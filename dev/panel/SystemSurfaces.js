@@ -1,8 +1,8 @@
-import LockScreenPreview from '../../src/components/alarms/LockScreenPreview.js';
-import WidgetPreview from '../../src/components/alarms/WidgetPreview.js';
 import Card from '../../src/components/common/Card.js';
 import ListRow from '../../src/components/common/ListRow.js';
 import SectionLabel from '../../src/components/common/SectionLabel.js';
+import LockScreenPreview from '../../src/components/widgets/LockScreenPreview.js';
+import WidgetPreview from '../../src/components/widgets/WidgetPreview.js';
 import { selectNow } from '../../src/store/appSlice.js';
 import EmptyCard from './EmptyCard.js';
 import NotificationList from './NotificationList.js';

@@ -1,4 +1,4 @@
-import { AGENCY_NAMES } from '../../src/domain/alerts/alertText.js';
+import { AGENCY_NAMES } from '../../src/domain/agencies.js';
 
 export const API_MODE_NAMES = {
   server: 'Real server',

@@ -56,7 +56,7 @@ describe('links', () => {
   });
 
   test('query parameters of a link do not reach the screen', async () => {
-    await launchWithLink(`${STOP_LINK}?connection=broken`);
+    await launchWithLink(`${STOP_LINK}?transfer=broken`);
 
     expect(screen.getByRole('heading', { name: 'Fullerton' })).toBeOnTheScreen();
   });

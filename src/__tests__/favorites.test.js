@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { selectFavorites } from '../store/alerts/favoritesSlice.js';
+import { selectFavorites } from '../store/favorites/favoritesSlice.js';
 import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
 import { PREMIUM_ACTION } from './support/alarmRecords.js';
 import { pressControl } from './support/controls.js';

@@ -10,6 +10,9 @@ export const CLOCK_TICK_MS = 15 * SECOND_MS;
 
 export const BOARD_REFRESH_MS = 30 * SECOND_MS;
 
+/** A board's times or a trip's live data older than this are shown as old. */
+export const STALE_AFTER_MS = 2 * MINUTE_MS;
+
 /** The delay after the first, second, and each later consecutive failed request. */
 export const BACKOFF_DELAYS_MS = [30 * SECOND_MS, 60 * SECOND_MS, 120 * SECOND_MS];
 

@@ -110,5 +110,3 @@ export const SHADOWS = {
   floating: { boxShadow: '0 2px 8px rgba(18, 38, 63, 0.16)' },
   sheet: { boxShadow: '0 -4px 20px rgba(8, 16, 28, 0.14)' },
 };
-
-export const DURATIONS_MS = { short: 150, medium: 250, pulse: 1000 };

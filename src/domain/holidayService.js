@@ -1,6 +1,6 @@
 import { METERS_PER_MILE } from '../config/constants.js';
 import { formatCalendarDay, getChicagoParts } from '../utils/chicagoTime.js';
-import { getDistanceMeters } from '../utils/geometry.js';
+import { compareByDistance, getDistanceMeters } from '../utils/geometry.js';
 
 export const HOLIDAY_VEHICLE_NAMES = { train: 'Holiday Train', bus: 'Holiday Bus' };
 
@@ -28,7 +28,7 @@ export function findNearbyHolidayVehicles(vehicles, point) {
   return vehicles
     .map((vehicle) => ({ vehicle, distanceMeters: getDistanceMeters(point, vehicle) }))
     .filter(({ distanceMeters }) => distanceMeters <= METERS_PER_MILE)
-    .sort((a, b) => a.distanceMeters - b.distanceMeters);
+    .sort(compareByDistance);
 }
 
 /** One line on the season, for a time when no holiday vehicle is running. */

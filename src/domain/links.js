@@ -11,3 +11,5 @@ export const LINKS = {
 export const getStopLink = (stopId) => `${LINK_PREFIX}stop/${encodeURIComponent(stopId)}`;
 
 export const getAlertLink = (alertId) => `${LINK_PREFIX}alert/${encodeURIComponent(alertId)}`;
+
+export const getShareLink = (code) => `${LINK_PREFIX}share/${code}`;

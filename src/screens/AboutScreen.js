@@ -39,8 +39,8 @@ const CREDITS = [
   },
   {
     icon: Type,
-    title: 'Typefaces',
-    subtitle: 'Outfit and Noto Sans, Open Font License',
+    title: 'Typeface',
+    subtitle: 'Outfit, Open Font License',
     url: 'https://openfontlicense.org/',
   },
   {

@@ -8,8 +8,7 @@ import Button from '../components/common/Button.js';
 import EmptyState from '../components/common/EmptyState.js';
 import Notice from '../components/common/Notice.js';
 import Screen from '../components/common/Screen.js';
-import { getAgencyId } from '../domain/alerts/alerts.js';
-import { AGENCY_NAMES } from '../domain/alerts/alertText.js';
+import { AGENCY_NAMES, getAgencyId } from '../domain/agencies.js';
 import { useAlert } from '../hooks/alerts/useAlerts.js';
 import { useOpenUrl } from '../hooks/useOpenUrl.js';
 
@@ -45,7 +44,7 @@ const AlertDetailScreen = ({ navigation, route }) => {
         <Button
           variant="secondary"
           icon={ExternalLink}
-          label={`Open on ${AGENCY_NAMES[getAgencyId(alert)]}’s website`}
+          label={`Open on ${AGENCY_NAMES[getAgencyId(alert.id)]}’s website`}
           onPress={() => openUrl(alert.url)}
         />
       )}

@@ -11,9 +11,9 @@ import SwitchRow from '../components/common/SwitchRow.js';
 import { SPACING } from '../config/theme.js';
 import { isFilterActive } from '../domain/boards/boardFilter.js';
 import { findFilterRoutes } from '../domain/boards/nearbySet.js';
-import { useFavoritesScope } from '../hooks/alerts/useFavorites.js';
 import { useBoardFilter } from '../hooks/boards/useBoardFilter.js';
 import { useOrigin } from '../hooks/boards/useOrigin.js';
+import { useFavoritesScope } from '../hooks/favorites/useFavorites.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
 
 const SORT_OPTIONS = [

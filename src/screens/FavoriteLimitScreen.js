@@ -2,7 +2,7 @@ import AppText from '../components/common/AppText.js';
 import Button from '../components/common/Button.js';
 import SheetScreen from '../components/common/SheetScreen.js';
 import { describeFavoriteLimit } from '../domain/favorites.js';
-import { useFavorites } from '../hooks/alerts/useFavorites.js';
+import { useFavorites } from '../hooks/favorites/useFavorites.js';
 import { useIsPremium } from '../hooks/premium/useIsPremium.js';
 
 const FavoriteLimitScreen = ({ navigation }) => {

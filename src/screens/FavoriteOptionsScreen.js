@@ -9,7 +9,11 @@ import SheetScreen from '../components/common/SheetScreen.js';
 import { SPACING } from '../config/theme.js';
 import { findFavorite, formatFavoriteUsage } from '../domain/favorites.js';
 import { getSpokenRouteName } from '../domain/stops/routeNames.js';
-import { useFavoriteLimit, useFavorites, useFavoriteToggle } from '../hooks/alerts/useFavorites.js';
+import {
+  useFavoriteLimit,
+  useFavorites,
+  useFavoriteToggle,
+} from '../hooks/favorites/useFavorites.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
 
 /** Chooses between the whole stop and single routes at it. Each choice is one favorite. */

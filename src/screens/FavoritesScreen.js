@@ -12,8 +12,8 @@ import ScreenHeader from '../components/common/ScreenHeader.js';
 import FavoritesEditor from '../components/favorites/FavoritesEditor.js';
 import FavoritesList from '../components/favorites/FavoritesList.js';
 import { getFavoriteTargets } from '../domain/favorites.js';
-import { useFavoriteLimit, useFavorites } from '../hooks/alerts/useFavorites.js';
 import { useStopBoards } from '../hooks/boards/useStopBoards.js';
+import { useFavoriteLimit, useFavorites } from '../hooks/favorites/useFavorites.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
 
 const FavoritesScreen = ({ navigation, route }) => {

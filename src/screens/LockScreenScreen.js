@@ -1,12 +1,12 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useDispatch, useSelector } from 'react-redux';
-import LockScreenPreview from '../components/alarms/LockScreenPreview.js';
 import NotificationNotice from '../components/alarms/NotificationNotice.js';
 import Card from '../components/common/Card.js';
 import Notice from '../components/common/Notice.js';
 import SheetScreen from '../components/common/SheetScreen.js';
 import SwitchRow from '../components/common/SwitchRow.js';
+import LockScreenPreview from '../components/widgets/LockScreenPreview.js';
 import { getLockScreenContent } from '../domain/widgets/lockScreenContent.js';
 import { useTripProgress } from '../hooks/trip/useTripProgress.js';
 import { useNow } from '../hooks/useNow.js';

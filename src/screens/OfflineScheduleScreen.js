@@ -27,7 +27,7 @@ import {
 } from '../store/boards/offlineScheduleFile.js';
 import { selectOfflineSchedule } from '../store/boards/offlineScheduleSlice.js';
 import { formatDate } from '../utils/chicagoTime.js';
-import { formatBytes } from '../utils/formatBytes.js';
+import { formatBytes } from '../utils/text.js';
 
 const FAILURE_NOTICES = {
   network: {

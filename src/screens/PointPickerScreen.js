@@ -12,7 +12,6 @@ import MapMarker from '../components/map/MapMarker.js';
 import PinSymbol from '../components/map/PinSymbol.js';
 import { CITY_VIEW, RAIL_MODES, STREET_ZOOM } from '../config/map.js';
 import { RADII, SHADOWS, SPACING } from '../config/theme.js';
-import { isInsideMap } from '../domain/map/camera.js';
 import { describePoint } from '../domain/stops/placeNames.js';
 import { useOrigin } from '../hooks/boards/useOrigin.js';
 import { useMapFocus } from '../hooks/map/useMapFocus.js';
@@ -21,6 +20,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
 import { createUseStyles } from '../hooks/useTheme.js';
 import { manualPointChosen } from '../store/boards/locationSlice.js';
+import { isInRegion } from '../utils/geometry.js';
 
 const UNNAMED_POINT = 'your pin';
 
@@ -38,7 +38,7 @@ const PointPickerScreen = ({ navigation }) => {
   const catalog = useStopCatalog();
   const insets = useSafeAreaInsets();
   const { point: origin } = useOrigin();
-  const start = origin && isInsideMap(origin) ? { ...origin, zoom: STREET_ZOOM } : CITY_VIEW;
+  const start = origin && isInRegion(origin) ? { ...origin, zoom: STREET_ZOOM } : CITY_VIEW;
   const { focusOn, releaseCamera, canvasProps } = useMapFocus(start, start.zoom);
   const overlays = useSystemOverlays({ modes: RAIL_MODES, stations: catalog.stations });
   const [pin, setPin] = useState(null);

@@ -7,7 +7,8 @@ import Card from '../components/common/Card.js';
 import Footnote from '../components/common/Footnote.js';
 import Screen from '../components/common/Screen.js';
 import TextField from '../components/common/TextField.js';
-import { formatShareCode, typedShareCodeSchema } from '../domain/trip/tripShare.js';
+import { formatCode } from '../domain/codes.js';
+import { typedShareCodeSchema } from '../domain/trip/tripShare.js';
 import { fetchShare } from '../store/trip/shareThunks.js';
 
 /** Longer input was pasted. Shorter input is left as typed, so that the cursor stays put. */
@@ -31,7 +32,7 @@ const SharedTripEntryScreen = ({ navigation }) => {
   function changeInput(text) {
     // A pasted message is replaced by its code, which fits the field.
     const { data: code } = typedShareCodeSchema.safeParse(text);
-    setInput(code && text.length > MAX_TYPED_LENGTH ? formatShareCode(code) : text);
+    setInput(code && text.length > MAX_TYPED_LENGTH ? formatCode(code) : text);
     setErrorMessage(null);
   }
 

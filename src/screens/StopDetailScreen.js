@@ -28,7 +28,7 @@ const StopDetailScreen = ({ navigation, route: { params } }) => {
     );
   }
   // A link to another stop reuses this screen; the key resets its scroll position and expanded rows.
-  return <StopDetail key={stop.id} stop={stop} transfer={params.connection} />;
+  return <StopDetail key={stop.id} stop={stop} transfer={params.transfer} />;
 };
 
 export default StopDetailScreen;

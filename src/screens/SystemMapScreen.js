@@ -12,13 +12,13 @@ import SystemMapCanvas from '../components/map/SystemMapCanvas.js';
 import SystemMapFilters from '../components/map/SystemMapFilters.js';
 import { CITY_VIEW, RAIL_MODES, STREET_ZOOM } from '../config/map.js';
 import { SPACING, TOUCH_TARGET } from '../config/theme.js';
-import { isInsideMap } from '../domain/map/camera.js';
 import { findTappedStop } from '../domain/map/systemStops.js';
 import { useOrigin } from '../hooks/boards/useOrigin.js';
 import { useMapFocus } from '../hooks/map/useMapFocus.js';
 import { useStopCatalog } from '../hooks/useStopCatalog.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { selectSettings } from '../store/boards/settingsSlice.js';
+import { isInRegion } from '../utils/geometry.js';
 
 /** The share of the screen that the collapsed station sheet covers. */
 const SHEET_FRACTION = { regular: 0.44, largeText: 0.58 };
@@ -33,7 +33,7 @@ const SystemMapScreen = ({ navigation, route: { params } }) => {
     useSafeAreaFrame().height * SHEET_FRACTION[isLargeText ? 'largeText' : 'regular'],
   );
   const { point: originPoint } = useOrigin();
-  const riderPoint = originPoint && isInsideMap(originPoint) ? originPoint : null;
+  const riderPoint = originPoint && isInRegion(originPoint) ? originPoint : null;
 
   const { stepFreeOnly } = useSelector(selectSettings);
   const [filters, setFilters] = useState({ modes: RAIL_MODES, isStepFreeOnly: stepFreeOnly });

@@ -27,24 +27,15 @@ function createAndroidWidgets() {
     publish: ([{ content }]) =>
       requestWidgetUpdate({
         widgetName: WIDGET_NAME,
-        renderWidget: ({ width, height }) => ({
-          light: (
-            <DeparturesWidget
-              content={content}
-              width={width}
-              height={height}
-              palette={WIDGET_PALETTES.light}
-            />
-          ),
-          dark: (
-            <DeparturesWidget
-              content={content}
-              width={width}
-              height={height}
-              palette={WIDGET_PALETTES.dark}
-            />
-          ),
-        }),
+        renderWidget: ({ width, height }) => {
+          const renderLayout = (palette) => (
+            <DeparturesWidget content={content} width={width} height={height} palette={palette} />
+          );
+          return {
+            light: renderLayout(WIDGET_PALETTES.light),
+            dark: renderLayout(WIDGET_PALETTES.dark),
+          };
+        },
       }),
 
     defineRefreshTask(task) {

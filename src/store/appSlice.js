@@ -51,3 +51,7 @@ export const {
 } = appSlice.actions;
 
 export const { selectNow, selectIsOnline, selectIsForeground, selectToast } = appSlice.selectors;
+
+/** A listener predicate: true for the action that brings the phone back online. */
+export const hasReconnected = (action, state, previousState) =>
+  connectionChanged.match(action) && selectIsOnline(state) && !selectIsOnline(previousState);

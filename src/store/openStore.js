@@ -4,6 +4,7 @@ import * as alerts from './alerts/index.js';
 import { api } from './api.js';
 import { appSlice, clockTicked, storeOpened } from './appSlice.js';
 import * as boards from './boards/index.js';
+import * as favorites from './favorites/index.js';
 import * as holiday from './holiday/index.js';
 import { loadPersistedState, startPersistence } from './persistence.js';
 import * as premium from './premium/index.js';
@@ -13,7 +14,7 @@ import * as trip from './trip/index.js';
  * Each area exports slices and persistedSlices, and optionally addListeners(startListening) and
  * registerBackgroundTasks(services, runThunk).
  */
-const AREAS = [boards, alerts, trip, holiday, premium, alarms];
+const AREAS = [boards, alerts, favorites, trip, holiday, premium, alarms];
 
 const storesByServices = new WeakMap();
 

@@ -15,6 +15,8 @@ export const WEEKDAY_NAMES = [
   'Saturday',
 ];
 
+export const SHORT_WEEKDAY_NAMES = WEEKDAY_NAMES.map((name) => name.slice(0, 3));
+
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 function findFirstSunday(year, monthIndex) {
@@ -54,6 +56,12 @@ export function getChicagoInstant(date, minuteOfDay) {
   return wallClockMs - getUtcOffsetMs(wallClockMs - DAYLIGHT_OFFSET_MS);
 }
 
+/** Returns the epoch ms of a Chicago 'HH:MM' time on `date`. */
+export function parseChicagoTime(date, timeOfDay) {
+  const [hours, minutes] = timeOfDay.split(':').map(Number);
+  return getChicagoInstant(date, hours * 60 + minutes);
+}
+
 /** Adds dayCount calendar days to a 'YYYY-MM-DD' date. */
 export function addCalendarDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
@@ -85,5 +93,5 @@ export function formatDate(time) {
 /** "Mon, Jan 11", from a 'YYYY-MM-DD' date. */
 export function formatCalendarDay(date) {
   const midnight = getChicagoInstant(date, 0);
-  return `${WEEKDAY_NAMES[getChicagoParts(midnight).weekday].slice(0, 3)}, ${formatMonthDay(midnight)}`;
+  return `${SHORT_WEEKDAY_NAMES[getChicagoParts(midnight).weekday]}, ${formatMonthDay(midnight)}`;
 }

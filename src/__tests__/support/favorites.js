@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { favoriteAdded, selectFavorites } from '../../store/alerts/favoritesSlice.js';
+import { favoriteAdded, selectFavorites } from '../../store/favorites/favoritesSlice.js';
 import { getTimeAfterStart } from './records.js';
 
 /** Returns the action that appends `stop` to the favorites, whatever the limit. */

@@ -8,7 +8,7 @@ import { STOPS, TEST_ROUTES } from './testNetwork.js';
 export const TRIP_ID = 'cta:Red:10';
 
 /** Sequences 1 to 8, two minutes apart. Belmont is sequence 2, ten minutes after START_TIME. */
-export const TRIP_STOPS = [
+const TRIP_STOPS = [
   STOPS.sheridan,
   STOPS.belmont,
   STOPS.fullerton,

@@ -9,7 +9,7 @@ import {
   formatDepartureTime,
   formatWeekdays,
 } from '../../domain/alarms/alarmText.js';
-import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { getSpokenDirection } from '../../domain/stops/routeNames.js';
 import { useIsPremium } from '../../hooks/premium/useIsPremium.js';
 import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -50,7 +50,7 @@ const AlarmCard = ({ alarm }) => {
 
   const route = catalog.getRoute(alarm.routeId);
   const time = formatDepartureTime(alarm.departureTime);
-  const name = `${time} ${getSpokenRouteName(route)} to ${alarm.headsign}`;
+  const name = `${time} ${getSpokenDirection(route, alarm.headsign)}`;
   const stopName = catalog.getStop(alarm.stopId)?.name ?? 'A former stop';
   const details = [stopName, formatWeekdays(alarm.weekdays), `${alarm.leadMinutes} min before`];
   const statusColor = isActive ? 'primary' : 'secondaryText';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { getFireTime } from '../../domain/alarms/alarmSchedule.js';
 import { describeFireTime } from '../../domain/alarms/alarmText.js';
-import { getDepartureTime, isDependable } from '../../domain/boards/catchStatus.js';
+import { getExpectedTime, isDependable } from '../../domain/departures.js';
 import { useAlarmForm } from '../../hooks/alarms/useAlarmForm.js';
 import { usePremiumGate } from '../../hooks/premium/usePremiumGate.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -28,7 +28,7 @@ function describeDraft({ alarm, selectedChoice }, now) {
   if (!alarm) return 'Choose a departure';
   const departure = selectedChoice?.departure;
   if (!departure || !isDependable(departure)) return null;
-  return describeFireTime(getFireTime(alarm, getDepartureTime(departure)), now);
+  return describeFireTime(getFireTime(alarm, getExpectedTime(departure)), now);
 }
 
 /** Edits savedAlarm, or without one, a new alarm at stopId. */

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isSameDirection } from '../../domain/alarms/alarmChoices.js';
-import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { getSpokenDirection } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import Card from '../common/Card.js';
@@ -22,7 +22,7 @@ const DirectionField = ({ directions, value, onChange }) => {
 
   function getRowProps({ routeId, headsign }) {
     const route = catalog.getRoute(routeId);
-    const label = `${getSpokenRouteName(route)} to ${headsign}`;
+    const label = getSpokenDirection(route, headsign);
     return {
       label,
       title: isLargeText ? label : headsign,

@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { AGENCY_NAMES } from '../../domain/alerts/alertText.js';
+import { AGENCY_NAMES } from '../../domain/agencies.js';
 import { formatUpdateTime } from '../../domain/boards/departureText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatList } from '../../utils/text.js';

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { RefreshControl, SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme.js';
 import { groupAlerts } from '../../domain/alerts/alerts.js';
-import { useFavoritesScope } from '../../hooks/alerts/useFavorites.js';
+import { useFavoritesScope } from '../../hooks/favorites/useFavorites.js';
 import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import Card from '../common/Card.js';
 import Divider from '../common/Divider.js';

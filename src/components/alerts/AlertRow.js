@@ -7,8 +7,8 @@ import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
+import RouteBadgeList from '../common/RouteBadgeList.js';
 import { ALERT_EFFECTS } from './alertEffects.js';
-import RouteBadgeList from './RouteBadgeList.js';
 
 const EXCERPT_LINE_COUNT = 2;
 

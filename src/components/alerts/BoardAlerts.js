@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
 import { findBoardDisruptions, findRouteDetours } from '../../domain/alerts/alerts.js';
 import { useAlerts } from '../../hooks/alerts/useAlerts.js';
-import { useFavoritesScope } from '../../hooks/alerts/useFavorites.js';
+import { useFavoritesScope } from '../../hooks/favorites/useFavorites.js';
 import { useNow } from '../../hooks/useNow.js';
 import { selectFollowedTrip } from '../../store/trip/tripSlice.js';
 import AlertBanner from './AlertBanner.js';

@@ -3,8 +3,8 @@ import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import Card from '../common/Card.js';
 import ListRow from '../common/ListRow.js';
+import RouteBadgeList from '../common/RouteBadgeList.js';
 import SectionLabel from '../common/SectionLabel.js';
-import RouteBadgeList from './RouteBadgeList.js';
 
 /** A titled list of stops that open Stop Detail. */
 const StopLinks = ({ title, stops }) => {

@@ -27,7 +27,7 @@ const Board = ({ board, title }) => {
   const contentStyle = useContentStyle({ isTab: true });
   const { filter, sort } = useBoardFilter(board);
   const currentView = useBoard(board);
-  const [{ boards, connection, emptyReason, origin, placeText, alertScope }, touchProps] =
+  const [{ boards, connection, emptyReason, origin, originText, alertScope }, touchProps] =
     useTouchHold(currentView);
   const refreshProps = useBoardRefreshControl(currentView.connection);
   const listRef = useRef(null);
@@ -42,7 +42,7 @@ const Board = ({ board, title }) => {
   const status = (
     <BoardStatus
       connection={connection}
-      placeText={isHeaderCompact && !origin.isManual ? null : placeText}
+      originText={isHeaderCompact && !origin.isManual ? null : originText}
     />
   );
   const firstFartherBoard = boards.find(({ section }) => section === 'farther');

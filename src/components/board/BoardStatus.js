@@ -16,11 +16,11 @@ function getUpdateText({ updatedAt, isStale, isUnreachable, problem }, now) {
 }
 
 /** "Live as of 8:12 · near Clark & Belmont", after a green dot while the times are live. */
-const BoardStatus = ({ connection, placeText }) => {
+const BoardStatus = ({ connection, originText }) => {
   const styles = useStyles();
   const updateText = getUpdateText(connection, useNow());
   const isLive = Boolean(updateText) && !connection.problem && !connection.isStale;
-  const text = [updateText, placeText].filter(Boolean).join(' · ');
+  const text = [updateText, originText].filter(Boolean).join(' · ');
   if (!text) return null;
 
   return (

@@ -1,4 +1,5 @@
 import { getSpokenTime } from '../../domain/boards/departureText.js';
+import { getVehicleNoun } from '../../domain/stops/routeNames.js';
 import { useOpenDeparture } from '../../hooks/boards/useOpenDeparture.js';
 import { useHolidayTripIds } from '../../hooks/holiday/useHolidayVehicles.js';
 import { useTheme } from '../../hooks/useTheme.js';
@@ -10,7 +11,7 @@ const DepartureChip = ({ time, route, showsClock }) => {
   const { isLargeText } = useTheme();
   const { departure } = time;
   const isHoliday = useHolidayTripIds().has(departure.tripId);
-  const holidayLabel = isHoliday ? `, holiday ${route.mode === 'bus' ? 'bus' : 'train'}` : '';
+  const holidayLabel = isHoliday ? `, holiday ${getVehicleNoun(route)}` : '';
 
   return (
     <TimeChip

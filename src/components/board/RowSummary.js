@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TONES } from '../../config/theme.js';
 import { getRowNotes } from '../../domain/boards/departureText.js';
-import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { getSpokenDirection } from '../../domain/stops/routeNames.js';
 import { useRouteDisruptions } from '../../hooks/alerts/useAlerts.js';
 import { useOpenDeparture } from '../../hooks/boards/useOpenDeparture.js';
 import { useTheme } from '../../hooks/useTheme.js';
@@ -28,7 +28,7 @@ const RowSummary = ({ row, board, route }) => {
   const isFavorite = board.favoriteRouteIds.includes(route.id);
   const notes = getRowNotes(row, board);
   const label = [
-    `${getSpokenRouteName(route)} to ${row.headsign}`,
+    getSpokenDirection(route, row.headsign),
     isFavorite && 'favorite',
     disruption?.name,
     ...notes.map(({ text }) => text),

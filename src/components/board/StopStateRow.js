@@ -3,8 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Funnel from 'lucide-react-native/icons/funnel';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Moon from 'lucide-react-native/icons/moon';
-import { getDepartureTime } from '../../domain/boards/catchStatus.js';
-import { WINDOW_MINUTES } from '../../domain/boards/stopBoard.js';
+import { getExpectedTime, WINDOW_MINUTES } from '../../domain/departures.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { formatTimeOfDay } from '../../utils/chicagoTime.js';
 import ListRow from '../common/ListRow.js';
@@ -29,7 +28,7 @@ const STATE_ROWS = {
 const StopStateRow = ({ board: { state, rows, nextDeparture } }) => {
   const catalog = useStopCatalog();
   const describeNext = (departure) =>
-    `Next: ${catalog.getRoute(departure.routeId).shortName} to ${departure.headsign} at ${formatTimeOfDay(getDepartureTime(departure))}`;
+    `Next: ${catalog.getRoute(departure.routeId).shortName} to ${departure.headsign} at ${formatTimeOfDay(getExpectedTime(departure))}`;
   const subtitle = nextDeparture && rows.length === 0 ? describeNext(nextDeparture) : undefined;
 
   return <ListRow tone="neutral" subtitle={subtitle} {...STATE_ROWS[state]} />;

@@ -19,7 +19,7 @@ export function useContentStyle({ isTab } = {}) {
  * A page with safe areas, a header when `title` is given, scrolling content and a pinned `footer`
  * that stays above the keyboard. With hasOwnList, the children do the scrolling.
  */
-const Screen = ({ title, isTab, actions, footer, hasOwnList, refreshControl, children }) => {
+const Screen = ({ title, isTab, actions, footer, hasOwnList, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle({ isTab: isTab || Boolean(footer) });
@@ -38,7 +38,6 @@ const Screen = ({ title, isTab, actions, footer, hasOwnList, refreshControl, chi
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
           contentContainerStyle={contentStyle}
         >
           {children}

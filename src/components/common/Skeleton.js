@@ -5,7 +5,8 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { DURATIONS_MS } from '../../config/theme.js';
+
+const PULSE_DURATION_MS = 1000;
 
 /** Pulses its SkeletonBlock children, and is spoken as `label`. Reanimated honors Reduce Motion. */
 const Skeleton = ({ label, style, children }) => {
@@ -13,7 +14,7 @@ const Skeleton = ({ label, style, children }) => {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: DURATIONS_MS.pulse }), -1, true));
+    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
-import { useFavorites, useFavoriteToggle } from '../../hooks/alerts/useFavorites.js';
+import { useFavorites, useFavoriteToggle } from '../../hooks/favorites/useFavorites.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import IconButton from '../common/IconButton.js';
 

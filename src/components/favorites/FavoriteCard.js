@@ -6,7 +6,7 @@ import { SPACING } from '../../config/theme.js';
 import { describeFavorite } from '../../domain/favorites.js';
 import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
-import { removeFavorite } from '../../store/alerts/favoritesSlice.js';
+import { removeFavorite } from '../../store/favorites/favoritesSlice.js';
 import DepartureRows from '../board/DepartureRows.js';
 import StopHeading from '../board/StopHeading.js';
 import Card from '../common/Card.js';

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { SPACING, TOUCH_TARGET } from '../../config/theme.js';
 import { describeFavorite } from '../../domain/favorites.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
-import { removeFavorite } from '../../store/alerts/favoritesSlice.js';
+import { removeFavorite } from '../../store/favorites/favoritesSlice.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Icon from '../common/Icon.js';

@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 import { useDispatch } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
 import { useServices } from '../../hooks/useServices.js';
-import { favoriteMoved } from '../../store/alerts/favoritesSlice.js';
+import { favoriteMoved } from '../../store/favorites/favoritesSlice.js';
 import Footnote from '../common/Footnote.js';
 import { useContentStyle } from '../common/Screen.js';
 import ExtraFavoritesHeader from './ExtraFavoritesHeader.js';

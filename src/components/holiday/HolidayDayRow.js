@@ -4,16 +4,13 @@ import { SPACING } from '../../config/theme.js';
 import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
-import { formatCalendarDay, formatTimeOfDay, getChicagoInstant } from '../../utils/chicagoTime.js';
+import { formatCalendarDay, formatTimeOfDay, parseChicagoTime } from '../../utils/chicagoTime.js';
 import { formatList } from '../../utils/text.js';
 import AppText from '../common/AppText.js';
 import RouteBadge from '../common/RouteBadge.js';
 import Tag from '../common/Tag.js';
 
-function formatScheduleTime(date, time) {
-  const [hour, minute] = time.split(':').map(Number);
-  return formatTimeOfDay(getChicagoInstant(date, hour * 60 + minute));
-}
+const formatScheduleTime = (date, time) => formatTimeOfDay(parseChicagoTime(date, time));
 
 const HolidayDayRow = ({ day, isToday }) => {
   const styles = useStyles();

@@ -1,8 +1,8 @@
-import { METERS_PER_MILE } from '../../config/constants.js';
 import { findNearbyHolidayVehicles, HOLIDAY_VEHICLE_NAMES } from '../../domain/holidayService.js';
 import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { useHolidayVehicles } from '../../hooks/holiday/useHolidayVehicles.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
+import { formatMiles } from '../../utils/text.js';
 import HolidayCard from './HolidayCard.js';
 
 /** Shows the nearest holiday vehicle within a mile of `point`, which stays on the device. */
@@ -13,12 +13,11 @@ const HolidayNearbyCard = ({ point, style }) => {
   if (!nearest) return null;
 
   const { vehicle, distanceMeters } = nearest;
-  const miles = Math.max(distanceMeters / METERS_PER_MILE, 0.1).toFixed(1);
   return (
     <HolidayCard
       style={style}
       title={`The ${HOLIDAY_VEHICLE_NAMES[vehicle.kind]} is close by`}
-      subtitle={`${miles} mi away on the ${getSpokenRouteName(catalog.getRoute(vehicle.routeId))}`}
+      subtitle={`${formatMiles(distanceMeters)} away on the ${getSpokenRouteName(catalog.getRoute(vehicle.routeId))}`}
     />
   );
 };

@@ -10,7 +10,7 @@ import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import StopFacts from '../board/StopFacts.js';
 import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
-import RouteBadge from '../common/RouteBadge.js';
+import RouteBadgeList from '../common/RouteBadgeList.js';
 import Touchable from '../common/Touchable.js';
 
 /** A station in the list of the line `routeId`, with the other lines that stop there. */
@@ -18,12 +18,13 @@ const LineStationRow = ({ station, routeId }) => {
   const navigation = useNavigation();
   const { getRoute } = useStopCatalog();
   const outage = useElevatorOutages().get(station.id)?.[0];
-  const otherRoutes = station.routeIds.filter((id) => id !== routeId).map(getRoute);
+  const otherRouteIds = station.routeIds.filter((id) => id !== routeId);
   const label = [
     station.name,
     getStopKind(station),
     outage ? getOutageTitle(outage) : getStepFreeText(station),
-    otherRoutes.length > 0 && `also ${otherRoutes.map(getSpokenRouteName).join(', ')}`,
+    otherRouteIds.length > 0 &&
+      `also ${otherRouteIds.map(getRoute).map(getSpokenRouteName).join(', ')}`,
   ];
   const params = { stopId: station.id };
 
@@ -36,13 +37,7 @@ const LineStationRow = ({ station, routeId }) => {
       >
         <AppText variant="row">{station.name}</AppText>
         <StopFacts stop={station} />
-        {otherRoutes.length > 0 && (
-          <View style={styles.badges}>
-            {otherRoutes.map((route) => (
-              <RouteBadge key={route.id} route={route} isSmall />
-            ))}
-          </View>
-        )}
+        {otherRouteIds.length > 0 && <RouteBadgeList routeIds={otherRouteIds} />}
       </Touchable>
       <IconButton
         icon={MapPin}
@@ -58,7 +53,6 @@ const LineStationRow = ({ station, routeId }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
   details: { flex: 1, gap: SPACING.xxs, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
 });
 
 export default LineStationRow;

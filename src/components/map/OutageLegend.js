@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { SHADOWS, SPACING } from '../../config/theme.js';
 import { useAlertFeed, useElevatorOutages } from '../../hooks/alerts/useAlerts.js';
+import { formatCount } from '../../utils/text.js';
 import Tag from '../common/Tag.js';
 
 /** Keeps the step-free filter's outage marks current, and explains them or says that they may be missing. */
@@ -21,7 +22,7 @@ const OutageLegend = () => {
     );
   }
   if (outageCount === 0) return null;
-  const text = `Elevator out at ${outageCount} ${outageCount === 1 ? 'station' : 'stations'}`;
+  const text = `Elevator out at ${formatCount(outageCount, 'station')}`;
   return <Tag icon={CircleAlert} text={text} tone="danger" style={styles.tag} />;
 };
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RADII, SPACING } from '../../config/theme.js';
-import { splitRecoveryCode } from '../../domain/premium/recoveryCode.js';
+import { formatCode, splitCode } from '../../domain/codes.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
 import { toastShown } from '../../store/appSlice.js';
@@ -23,12 +23,12 @@ const RecoveryCodeCard = () => {
   }, [billing]);
 
   if (!code) return null;
-  const groups = splitRecoveryCode(code);
+  const groups = splitCode(code);
   // Spaces make a screen reader spell each group instead of pronouncing it.
   const spokenCode = groups.map((group) => [...group].join(' ')).join(', ');
 
   async function copyCode() {
-    await clipboard.copyText(groups.join('-'));
+    await clipboard.copyText(formatCode(code));
     dispatch(toastShown({ message: 'Recovery code copied' }));
   }
 

@@ -1,16 +1,14 @@
 import Bus from 'lucide-react-native/icons/bus';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import TramFront from 'lucide-react-native/icons/tram-front';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme.js';
-import { formatMiles } from '../../domain/boards/walkTime.js';
+import { getUnprefixedId } from '../../domain/agencies.js';
 import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
 import { getStopKind } from '../../domain/stops/stopText.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { getDistanceMeters } from '../../utils/geometry.js';
-import { formatList } from '../../utils/text.js';
+import { formatList, formatMiles } from '../../utils/text.js';
 import ListRow from '../common/ListRow.js';
-import RouteBadge from '../common/RouteBadge.js';
+import RouteBadgeList from '../common/RouteBadgeList.js';
 
 const MODE_ICONS = { bus: Bus, rail: TramFront, commuter: TrainFront };
 
@@ -19,7 +17,7 @@ const StopResultRow = ({ stop, point, onPress }) => {
   const routes = stop.routeIds.map(useStopCatalog().getRoute);
   const details = [
     stop.mode === 'commuter' ? 'Metra station' : getStopKind(stop),
-    stop.mode === 'bus' && `Stop ${stop.id.split(':')[1]}`,
+    stop.mode === 'bus' && `Stop ${getUnprefixedId(stop.id)}`,
     point && formatMiles(getDistanceMeters(point, stop)),
   ].filter(Boolean);
 
@@ -32,17 +30,9 @@ const StopResultRow = ({ stop, point, onPress }) => {
       label={[stop.name, ...details, formatList(routes.map(getSpokenRouteName))].join(', ')}
       onPress={onPress}
     >
-      <View style={styles.routes}>
-        {routes.map((route) => (
-          <RouteBadge key={route.id} route={route} isSmall />
-        ))}
-      </View>
+      <RouteBadgeList routeIds={stop.routeIds} />
     </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  routes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xxs },
-});
 
 export default StopResultRow;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
-import { formatBytes } from '../../utils/formatBytes.js';
+import { formatBytes } from '../../utils/text.js';
 import AppText from '../common/AppText.js';
 
 /** totalBytes is null until the response begins. */

@@ -43,13 +43,13 @@ const StopDetail = ({ stop, transfer }) => {
   const catalog = useStopCatalog();
   const [isMapHidden, setIsMapHidden] = useState(false);
   const targets = useMemo(() => [{ stop }, ...findCloseStops(catalog, stop)], [catalog, stop]);
-  const { boards, connection } = useStopBoards(targets, { connection: transfer });
+  const { boards, connection } = useStopBoards(targets, { transfer });
   const refreshControlProps = useBoardRefreshControl(connection);
   const [stopBoard, ...closeBoards] = boards;
 
   const handleScroll = ({ nativeEvent }) =>
     setIsMapHidden(nativeEvent.contentOffset.y > MAP_HEIGHT - TOOLBAR_HEIGHT);
-  const openStop = (stopId) => navigation.push('StopDetail', { stopId, connection: transfer });
+  const openStop = (stopId) => navigation.push('StopDetail', { stopId, transfer });
 
   return (
     <View style={styles.screen}>

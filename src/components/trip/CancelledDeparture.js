@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useMemo } from 'react';
 import { BOARD_REFRESH_MS } from '../../config/constants.js';
-import { getDepartureTime } from '../../domain/boards/catchStatus.js';
+import { getExpectedTime, listAllDepartures } from '../../domain/departures.js';
+import { getVehicleNoun } from '../../domain/stops/routeNames.js';
 import { getReplacementCandidates } from '../../domain/trip/replacementRide.js';
-import { getVehicleNoun } from '../../domain/trip/tripText.js';
 import { usePolledThunk } from '../../hooks/usePolledThunk.js';
 import { fetchStopDepartures } from '../../store/boards/departuresApi.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
@@ -16,14 +16,13 @@ const CancelledDeparture = ({ departure, route }) => {
   const { stopId, headsign } = departure;
   const thunk = useMemo(() => fetchStopDepartures([stopId]), [stopId]);
   const entry = usePolledThunk(thunk, { intervalMs: BOARD_REFRESH_MS }).data?.[stopId];
-  const departures = entry ? [...entry.departures, ...entry.nextDepartures] : [];
   const nextDeparture = getReplacementCandidates(
-    departures,
+    listAllDepartures(entry),
     departure,
-    getDepartureTime(departure),
+    getExpectedTime(departure),
   ).find((candidate) => candidate.headsign === headsign);
   const nextAction = nextDeparture && {
-    label: `Take the ${formatClockTime(getDepartureTime(nextDeparture))} instead`,
+    label: `Take the ${formatClockTime(getExpectedTime(nextDeparture))} instead`,
     onPress: () => navigation.setParams({ departure: nextDeparture }),
   };
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
-import { getDepartureTime } from '../../domain/boards/catchStatus.js';
-import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { getExpectedTime } from '../../domain/departures.js';
+import { getSpokenDirection } from '../../domain/stops/routeNames.js';
 import { useConnections } from '../../hooks/trip/useConnections.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
@@ -13,7 +13,7 @@ import RouteBadge from '../common/RouteBadge.js';
 import Touchable from '../common/Touchable.js';
 
 const formatTimes = ({ departures }) =>
-  departures.map((departure) => formatClockTime(getDepartureTime(departure))).join(', ');
+  departures.map((departure) => formatClockTime(getExpectedTime(departure))).join(', ');
 
 /** The first connections at the alighting stop. A tap opens all of them in Stop Detail. */
 const Connections = ({ stop, routeId, expectedAt, style }) => {
@@ -26,14 +26,14 @@ const Connections = ({ stop, routeId, expectedAt, style }) => {
 
   const spokenConnections = connections.map(
     (connection) =>
-      `${getSpokenRouteName(catalog.getRoute(connection.routeId))} to ${connection.headsign} at ${formatTimes(connection)}`,
+      `${getSpokenDirection(catalog.getRoute(connection.routeId), connection.headsign)} at ${formatTimes(connection)}`,
   );
-  const connection = { fromStopId: stop.id, arrivesAt: new Date(arrivesAt).toISOString() };
+  const transfer = { fromStopId: stop.id, arrivesAt: new Date(arrivesAt).toISOString() };
 
   return (
     <Touchable
       label={`Then: ${spokenConnections.join('; ')}`}
-      onPress={() => navigation.push('StopDetail', { stopId: stop.id, connection })}
+      onPress={() => navigation.push('StopDetail', { stopId: stop.id, transfer })}
       style={[styles.connections, style]}
     >
       <AppText variant="secondary" color="secondaryText" style={styles.lead}>

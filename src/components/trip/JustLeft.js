@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { BOARD_REFRESH_MS, MINUTE_MS } from '../../config/constants.js';
-import { getDepartureTime } from '../../domain/boards/catchStatus.js';
-import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { getExpectedTime } from '../../domain/departures.js';
+import { getSpokenDirection } from '../../domain/stops/routeNames.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePolledThunk } from '../../hooks/usePolledThunk.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
@@ -15,7 +15,7 @@ import RouteBadge from '../common/RouteBadge.js';
 import SectionLabel from '../common/SectionLabel.js';
 
 function describeDeparture(departure, now) {
-  const time = getDepartureTime(departure);
+  const time = getExpectedTime(departure);
   const minutesAgo = Math.floor((now - time) / MINUTE_MS);
   return [
     departure.trainNumber && `Train ${departure.trainNumber}`,
@@ -47,9 +47,7 @@ const JustLeft = ({ stopId }) => {
               leading={<RouteBadge route={route} />}
               title={departure.headsign}
               subtitle={details.join(' · ')}
-              label={[`${getSpokenRouteName(route)} to ${departure.headsign}`, ...details].join(
-                ', ',
-              )}
+              label={[getSpokenDirection(route, departure.headsign), ...details].join(', ')}
               onPress={() => navigation.navigate('AlightingPicker', { departure })}
             />
           );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { getVehicleNoun } from '../../domain/trip/tripText.js';
+import { getVehicleNoun } from '../../domain/stops/routeNames.js';
 import { followNextRide } from '../../store/trip/tripThunks.js';
 import Button from '../common/Button.js';
 

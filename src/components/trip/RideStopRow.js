@@ -17,7 +17,7 @@ const RideStopRow = ({ stop, progress, boardNote, hasStopAlert }) => {
   const nextNote =
     phase === 'riding' && stop === nextStop && (isEstimated ? 'Probably next' : 'Next');
   // A lost trip lists scheduled times, but a connection must allow for its last known delay.
-  const connection =
+  const transfer =
     isBoardStop || stop.skipped
       ? undefined
       : { fromStopId: stop.stopId, arrivesAt: stop.expectedAt };
@@ -35,7 +35,7 @@ const RideStopRow = ({ stop, progress, boardNote, hasStopAlert }) => {
       hasStopAlert={hasStopAlert}
       onPress={
         isListed
-          ? () => navigation.push('StopDetail', { stopId: stop.stopId, connection })
+          ? () => navigation.push('StopDetail', { stopId: stop.stopId, transfer })
           : undefined
       }
     />

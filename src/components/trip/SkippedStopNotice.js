@@ -1,7 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useDispatch } from 'react-redux';
+import { getVehicleNoun } from '../../domain/stops/routeNames.js';
 import { findAdjacentStopTimes } from '../../domain/trip/alighting.js';
-import { getVehicleNoun } from '../../domain/trip/tripText.js';
 import { changeAlightStop } from '../../store/trip/tripThunks.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';

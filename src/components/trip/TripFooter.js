@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SPACING } from '../../config/theme.js';
+import { formatCode } from '../../domain/codes.js';
 import { getMissLikelihood, needsReplacement } from '../../domain/trip/replacementRide.js';
-import { formatShareCode } from '../../domain/trip/tripShare.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { shareTokenChanged } from '../../store/trip/tripSlice.js';
@@ -53,7 +53,7 @@ const TripFooter = ({ trip, progress }) => {
       {trip.shareToken !== null && (
         <Notice
           icon={Share}
-          title={`Shared as ${formatShareCode(trip.shareToken)}`}
+          title={`Shared as ${formatCode(trip.shareToken)}`}
           message="until this trip ends."
           actions={[{ label: 'Stop sharing', onPress: () => dispatch(shareTokenChanged(null)) }]}
         />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme.js';
-import { getSpokenRouteName } from '../../domain/stops/routeNames.js';
+import { getSpokenDirection } from '../../domain/stops/routeNames.js';
 import { describeArrival, getSpokenArrival, hasArrivalTime } from '../../domain/trip/tripText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { createUseStyles } from '../../hooks/useTheme.js';
@@ -20,7 +20,7 @@ const TripHeader = ({ progress, summary: { title, detail }, isExpanded, onPress 
   const label = [
     title,
     shownDetail,
-    `${getSpokenRouteName(route)} to ${headsign}`,
+    getSpokenDirection(route, headsign),
     hasArrival && getSpokenArrival(progress),
   ];
 

@@ -4,12 +4,12 @@ import { useNow } from '../../hooks/useNow.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { selectTripRefresh } from '../../store/trip/tripRefreshSlice.js';
 import OutageNotice from '../alerts/OutageNotice.js';
-import BackgroundRefreshNotice from './BackgroundRefreshNotice.js';
 import DetourBanner from './DetourBanner.js';
 import MissedRideButton from './MissedRideButton.js';
 import ReplacementRide from './ReplacementRide.js';
 import SkippedStopNotice from './SkippedStopNotice.js';
 import TripSignalNotice from './TripSignalNotice.js';
+import TripTaskNotice from './TripTaskNotice.js';
 
 /** What needs the rider's attention during a trip, most urgent first. */
 const TripNotices = ({ trip, progress }) => {
@@ -37,7 +37,7 @@ const TripNotices = ({ trip, progress }) => {
       {alightStop && !skipped && (
         <OutageNotice stop={alightStop} routeId={trip.routeId} isStopNamed />
       )}
-      <BackgroundRefreshNotice />
+      <TripTaskNotice />
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
-import { getVehicleNoun } from '../../domain/trip/tripText.js';
+import { getVehicleNoun } from '../../domain/stops/routeNames.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
 import OutageNotice from '../alerts/OutageNotice.js';

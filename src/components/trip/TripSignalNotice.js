@@ -3,7 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useSelector } from 'react-redux';
-import { getVehicleNoun } from '../../domain/trip/tripText.js';
+import { getVehicleNoun } from '../../domain/stops/routeNames.js';
 import { selectIsOnline } from '../../store/appSlice.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
 import Notice from '../common/Notice.js';

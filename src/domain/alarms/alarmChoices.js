@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../config/constants.js';
-import { isDependable } from '../boards/catchStatus.js';
-import { findNextDate, getTargetTime, toDepartureTime } from './alarmSchedule.js';
+import { parseChicagoTime } from '../../utils/chicagoTime.js';
+import { isDependable } from '../departures.js';
+import { findNextDate, toDepartureTime } from './alarmSchedule.js';
 
 const DEFAULT_LEAD_MINUTES = 10;
 
@@ -50,7 +51,7 @@ export function listHourWindows({ departureTime, weekdays }, now) {
     findNextDate({ departureTime: time, weekdays }, now),
   );
   return [...new Set(dates)]
-    .map((date) => getTargetTime(date, hourStart))
+    .map((date) => parseChicagoTime(date, hourStart))
     .map((startTime) => (startTime > now ? new Date(startTime).toISOString() : null));
 }
 
@@ -70,7 +71,7 @@ export function listDepartureChoices(draft, departures, now) {
       };
     })
     .filter(({ departureTime, date, departure }) => {
-      const offsetMs = Date.parse(departure.scheduledAt) - getTargetTime(date, departureTime);
+      const offsetMs = Date.parse(departure.scheduledAt) - parseChicagoTime(date, departureTime);
       return (
         getHour(departureTime) === getHour(draft.departureTime) &&
         offsetMs >= 0 &&

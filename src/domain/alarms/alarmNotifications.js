@@ -7,7 +7,7 @@ import {
   WEEKDAY_NAMES,
 } from '../../utils/chicagoTime.js';
 import { getStopLink, LINKS } from '../links.js';
-import { getSpokenRouteName } from '../stops/routeNames.js';
+import { getSpokenDirection } from '../stops/routeNames.js';
 import { getFireTime, OCCURRENCE_LIFETIME_MS } from './alarmSchedule.js';
 
 /** iOS keeps 64 pending notifications; the rest are left for the renewal, notices and the followed trip. */
@@ -90,7 +90,7 @@ function findUnreportedSkip({ skippedDepartures, departsAt }, firedRecord) {
 /** Returns the occurrence's alarm, and a notice of a skipped departure when it needs one. */
 function planOccurrence(occurrence, { records, catalog }, now) {
   const { alarm, key, targetTime } = occurrence;
-  const serviceName = `${getSpokenRouteName(catalog.getRoute(alarm.routeId))} to ${alarm.headsign}`;
+  const serviceName = getSpokenDirection(catalog.getRoute(alarm.routeId), alarm.headsign);
   const stopName = catalog.getStop(alarm.stopId)?.name ?? 'your stop';
   const commonFields = {
     channel: 'alarms',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../config/constants.js';
-import { addCalendarDays, getChicagoInstant, getChicagoParts } from '../../utils/chicagoTime.js';
+import { addCalendarDays, getChicagoParts, parseChicagoTime } from '../../utils/chicagoTime.js';
 
 export const MIN_LEAD_MINUTES = 1;
 export const MAX_LEAD_MINUTES = 60;
@@ -35,12 +35,6 @@ export function toDepartureTime(time) {
     .join(':');
 }
 
-/** Returns the epoch ms of an 'HH:MM' departureTime on a Chicago date. */
-export function getTargetTime(date, departureTime) {
-  const [hours, minutes] = departureTime.split(':').map(Number);
-  return getChicagoInstant(date, hours * 60 + minutes);
-}
-
 export const getFireTime = (alarm, departsAt) => departsAt - alarm.leadMinutes * MINUTE_MS;
 
 /** Returns the Chicago dates from yesterday to 8 days ahead that fall on `weekdays`; all, for none. */
@@ -56,7 +50,7 @@ function listDates(weekdays, now) {
 
 /** Returns the first date on `weekdays` whose departureTime is still ahead. */
 export function findNextDate({ departureTime, weekdays }, now) {
-  return listDates(weekdays, now).find((date) => getTargetTime(date, departureTime) > now);
+  return listDates(weekdays, now).find((date) => parseChicagoTime(date, departureTime) > now);
 }
 
 /** Returns the alarm switched on. One that fires once gets its next date. */
@@ -77,7 +71,7 @@ export function listOccurrences(alarms, now) {
     .filter((alarm) => alarm.enabled)
     .flatMap((alarm) =>
       (alarm.date ? [alarm.date] : listDates(alarm.weekdays, now)).map((date) => {
-        const targetTime = getTargetTime(date, alarm.departureTime);
+        const targetTime = parseChicagoTime(date, alarm.departureTime);
         return {
           alarm,
           targetTime,

@@ -2,10 +2,11 @@ import {
   addCalendarDays,
   formatTimeOfDay,
   getChicagoParts,
+  parseChicagoTime,
+  SHORT_WEEKDAY_NAMES,
   WEEKDAY_NAMES,
 } from '../../utils/chicagoTime.js';
 import { describeChange, getAlarmNotificationId } from './alarmNotifications.js';
-import { getTargetTime } from './alarmSchedule.js';
 
 const REPEAT_NAMES = { '': 'Once', 12345: 'Weekdays', '06': 'Weekends', '0123456': 'Every day' };
 
@@ -14,14 +15,14 @@ const REFERENCE_DATE = '2000-01-01';
 
 /** "8:15 AM" for '08:15' */
 export const formatDepartureTime = (departureTime) =>
-  formatTimeOfDay(getTargetTime(REFERENCE_DATE, departureTime));
+  formatTimeOfDay(parseChicagoTime(REFERENCE_DATE, departureTime));
 
 /** "Weekdays", "Once", "Mon, Wed" */
 export function formatWeekdays(weekdays) {
   const sortedWeekdays = [...weekdays].sort();
   return (
     REPEAT_NAMES[sortedWeekdays.join('')] ??
-    sortedWeekdays.map((day) => WEEKDAY_NAMES[day].slice(0, 3)).join(', ')
+    sortedWeekdays.map((day) => SHORT_WEEKDAY_NAMES[day]).join(', ')
   );
 }
 

@@ -5,8 +5,6 @@ import {
   getChicagoParts,
 } from '../../utils/chicagoTime.js';
 
-export const AGENCY_NAMES = { cta: 'CTA', metra: 'Metra' };
-
 const MAX_HEADING_LENGTH = 60;
 
 /** CTA's notices are divided by questions, such as "How does this affect my trip?". */

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../config/constants.js';
+import { getAgencyId } from '../agencies.js';
 
 /** The server sends only alerts that have started, so a start this far ahead is a slow phone clock. */
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -87,12 +88,9 @@ export function indexDisruptionsByRouteId(alerts) {
   return effectsByRouteId;
 }
 
-/** Returns the agency of an alert or a stop. */
-export const getAgencyId = ({ id }) => id.split(':')[0];
-
 /** A server that restarts during an agency's outage has none of its alerts, so the stored ones stay. */
 export function reconcileAlerts(storedAlerts, { alerts, feedStatuses }) {
-  const isUnknownToServer = (alert) => feedStatuses[getAgencyId(alert)] === 'unavailable';
+  const isUnknownToServer = (alert) => feedStatuses[getAgencyId(alert.id)] === 'unavailable';
   return [...alerts, ...storedAlerts.filter(isUnknownToServer)];
 }
 

@@ -1,3 +1,5 @@
+import { passesStepFreeFilter } from '../stops/stepFree.js';
+
 /**
  * A filter is { board, mode, routeIds, stepFreeOnly, catchableOnly }. `board` is 'nearby' or 'metra';
  * a null mode and an empty routeIds let everything through.
@@ -10,8 +12,7 @@ export function matchesFilter(stop, { board, mode, routeIds, stepFreeOnly }) {
   return (
     servesBoard(stop, board) &&
     (mode === null || stop.mode === mode) &&
-    // Every CTA bus is accessible.
-    (!stepFreeOnly || stop.mode === 'bus' || stop.stepFree === true) &&
+    (!stepFreeOnly || passesStepFreeFilter(stop)) &&
     (routeIds.length === 0 || stop.routeIds.some((routeId) => routeIds.includes(routeId)))
   );
 }

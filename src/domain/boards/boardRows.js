@@ -1,10 +1,9 @@
 import { groupBy } from '../../utils/collections.js';
-import { describeTime, isCatchable, isDependable, isMissed } from './catchStatus.js';
+import { getHeadsignKey, isDependable } from '../departures.js';
+import { describeTime, isCatchable, isMissed } from './catchStatus.js';
 
 /** Metra's feed has no direction in a departure; a train to one of these is inbound. */
 const DOWNTOWN_TERMINAL = /^(Union Station|Ogilvie|LaSalle Street|Millennium)/;
-
-const getHeadsignKey = ({ departure }) => `${departure.routeId}|${departure.headsign}`;
 
 const getDirectionKey = ({ departure }) =>
   `${departure.routeId}|${DOWNTOWN_TERMINAL.test(departure.headsign)}`;
@@ -41,7 +40,7 @@ export function buildRouteRows(times, { windowEndsAt, routeOrder, maxTimeCount }
   const getRank = ({ routeId }) =>
     routeOrder.includes(routeId) ? routeOrder.indexOf(routeId) : routeOrder.length;
 
-  return [...groupBy(times, getHeadsignKey)]
+  return [...groupBy(times, ({ departure }) => getHeadsignKey(departure))]
     .filter(([, rowTimes]) => rowTimes[0].departsAt <= windowEndsAt)
     .map(([key, rowTimes]) => createRow(key, rowTimes, maxTimeCount))
     .sort((a, b) => getRank(a) - getRank(b) || (a.key < b.key ? -1 : 1));

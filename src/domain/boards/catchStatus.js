@@ -1,11 +1,5 @@
 import { MINUTE_MS } from '../../config/constants.js';
-
-/** Returns the predicted time of a departure, or else the scheduled one, in epoch ms. */
-export const getDepartureTime = (departure) =>
-  Date.parse(departure.predictedAt ?? departure.scheduledAt);
-
-/** A cancelled or untracked departure drives neither "Leave in" nor an alarm. */
-export const isDependable = (departure) => !departure.cancelled && !departure.untracked;
+import { getExpectedTime } from '../departures.js';
 
 /** Returns 'comfortable', 'tight' or 'tooLate'. */
 export function getCatchStatus({ departsInMinutes, walkMinutes, tightMinutes }) {
@@ -22,7 +16,7 @@ export function describeTime(
   departure,
   { now, walk, tightMinutes, isStale = false, readyAt = now },
 ) {
-  const departsAt = getDepartureTime(departure);
+  const departsAt = getExpectedTime(departure);
   const departsInMinutes = (departsAt - readyAt) / MINUTE_MS;
   const isWalkable = Boolean(walk) && !walk.isDistant;
   const catchStatus = isWalkable

@@ -6,7 +6,7 @@ import {
   getChicagoParts,
 } from '../../utils/chicagoTime.js';
 import { formatCount } from '../../utils/text.js';
-import { getSpokenRouteName } from '../stops/routeNames.js';
+import { getSpokenDirection } from '../stops/routeNames.js';
 
 export const STATUS_NAMES = {
   comfortable: 'Comfortable',
@@ -43,7 +43,7 @@ export function getSpokenTime(time, route) {
   const { departure, departsAt, minutes, status } = time;
   const isCountdown = minutes < MAX_COUNTDOWN_MINUTES;
   return [
-    `${getSpokenRouteName(route)} to ${departure.headsign}`,
+    getSpokenDirection(route, departure.headsign),
     (route.mode === 'commuter' || !isCountdown) && formatTimeOfDay(departsAt),
     isCountdown && (minutes === 0 ? 'now' : formatCount(minutes, 'minute')),
     getSpokenSource(time),

@@ -1,5 +1,4 @@
-import { MAP_BOUNDS } from '../../config/map.js';
-import { getDistanceMeters } from '../../utils/geometry.js';
+import { compareByDistance, sortByDistance } from '../../utils/geometry.js';
 import { matchesFilter, servesBoard } from './boardFilter.js';
 import { getWalkMinutes } from './walkTime.js';
 
@@ -13,13 +12,6 @@ const SUGGESTED_STATION_COUNT = 4;
 
 /** Added to the walk in a stop's score, so that a stop 1 minute away does not count double one at 2. */
 const SCORE_OFFSET_MINUTES = 2;
-
-const byDistance = (a, b) => a.distanceMeters - b.distanceMeters;
-
-export function isInRegion({ lat, lon }) {
-  const [west, south, east, north] = MAP_BOUNDS;
-  return lon >= west && lon <= east && lat >= south && lat <= north;
-}
 
 const getRouteIds = (stop, { routeIds }) =>
   routeIds.length > 0 ? stop.routeIds.filter((id) => routeIds.includes(id)) : stop.routeIds;
@@ -77,11 +69,8 @@ function selectCoveringStops(matches, filter, walkSpeedMps) {
   [...stations, ...busStops].slice(0, MAX_STOP_COUNT).forEach(selectCandidate);
   while (selected.size < MAX_STOP_COUNT)
     selectCandidate(findBestCandidate(candidates, selected, shownKeys));
-  return [...selected].sort(byDistance);
+  return [...selected].sort(compareByDistance);
 }
-
-const sortByDistance = (stops, point) =>
-  stops.map((stop) => ({ stop, distanceMeters: getDistanceMeters(point, stop) })).sort(byDistance);
 
 /** Returns the stations nearest to `point`, then the nearest bus stops within 800 m. */
 export function findSuggestedStops(catalog, point) {

@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS } from '../../config/constants.js';
-import { WINDOW_MS } from './stopBoard.js';
+import { WINDOW_MS } from '../departures.js';
 
 /** A service date's trips run past midnight, so its times span up to this long. */
 const SERVICE_DATE_SPAN_MS = 2 * DAY_MS;

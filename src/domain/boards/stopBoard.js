@@ -1,11 +1,7 @@
-import { MINUTE_MS } from '../../config/constants.js';
+import { MINUTE_MS, STALE_AFTER_MS } from '../../config/constants.js';
+import { listAllDepartures, WINDOW_MS } from '../departures.js';
 import { buildRouteRows, buildTrainRows } from './boardRows.js';
 import { describeTime, isCatchable } from './catchStatus.js';
-
-export const WINDOW_MINUTES = 60;
-export const WINDOW_MS = WINDOW_MINUTES * MINUTE_MS;
-
-const STALE_AFTER_MS = 2 * MINUTE_MS;
 
 /** An empty window that was fetched earlier than this no longer shows that nothing is coming. */
 const EMPTY_WINDOW_TTL_MS = 15 * MINUTE_MS;
@@ -19,10 +15,8 @@ export const isEntryStale = (entry, now) =>
 /** Returns `entry` with the other trips of laterEntry, a later window, among its next departures. */
 export function appendLaterDepartures(entry, laterEntry) {
   if (!entry || !laterEntry) return entry;
-  const knownTripIds = new Set(
-    [...entry.departures, ...entry.nextDepartures].map(({ tripId }) => tripId),
-  );
-  const laterDepartures = [...laterEntry.departures, ...laterEntry.nextDepartures].filter(
+  const knownTripIds = new Set(listAllDepartures(entry).map(({ tripId }) => tripId));
+  const laterDepartures = listAllDepartures(laterEntry).filter(
     ({ tripId }) => !knownTripIds.has(tripId),
   );
   return { ...entry, nextDepartures: [...entry.nextDepartures, ...laterDepartures] };
@@ -41,8 +35,7 @@ function getEmptyState(entry, now, isUnreachable) {
 }
 
 function getUpcomingTimes(entry, { routeIds, excludedTripId }, timeOptions) {
-  if (!entry) return [];
-  return [...entry.departures, ...entry.nextDepartures]
+  return listAllDepartures(entry)
     .filter((departure) => !routeIds || routeIds.includes(departure.routeId))
     .filter((departure) => departure.tripId !== excludedTripId)
     .map((departure) => describeTime(departure, timeOptions))

@@ -1,5 +1,5 @@
-import { METERS_PER_MILE } from '../../config/constants.js';
 import { getDistanceMeters } from '../../utils/geometry.js';
+import { formatMiles } from '../../utils/text.js';
 
 /** Converts straight-line distance to street distance. */
 const CIRCUITY_FACTOR = 1.3;
@@ -27,13 +27,6 @@ export function getWalk(origin, stop, walkSpeedMps) {
     isAtStop: minutes === 0,
     isDistant: minutes > MAX_WALK_MINUTES,
   };
-}
-
-/** "<0.1 mi", "0.4 mi", "12 mi" */
-export function formatMiles(distanceMeters) {
-  const miles = distanceMeters / METERS_PER_MILE;
-  if (miles < 0.1) return '<0.1 mi';
-  return `${miles.toFixed(miles < 10 ? 1 : 0)} mi`;
 }
 
 /** "You’re here", "4 min walk" or "6.2 mi away" */

@@ -1,5 +1,6 @@
 import { MAP_FONTS } from '../../config/map.js';
-import { byZoom, isEqual } from './expressions.js';
+import { interpolateByZoom, isEqual } from './expressions.js';
+import { ROUND_LINE } from './layerParts.js';
 
 export const BASEMAP_SOURCE_ID = 'basemap';
 
@@ -39,8 +40,8 @@ const createRoadLayer = ({ id, filter, minzoom, color, widths }) =>
     type: 'line',
     filter,
     minzoom,
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': byZoom(widths, ROAD_WIDTH_BASE) },
+    layout: ROUND_LINE,
+    paint: { 'line-color': color, 'line-width': interpolateByZoom(widths, ROAD_WIDTH_BASE) },
   });
 
 function createGroundLayers(colors) {
@@ -58,10 +59,10 @@ function createGroundLayers(colors) {
       id: 'rivers',
       type: 'line',
       filter: IS_LINE,
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      layout: ROUND_LINE,
       paint: {
         'line-color': colors.mapWater,
-        'line-width': byZoom({ 8: 0.6, 12: 2, 17: 16 }, ROAD_WIDTH_BASE),
+        'line-width': interpolateByZoom({ 8: 0.6, 12: 2, 17: 16 }, ROAD_WIDTH_BASE),
       },
     }),
     createRoadLayer({
@@ -138,7 +139,11 @@ function createLabelLayers(colors) {
         ['<=', ['zoom'], ['+', ['get', 'min_zoom'], TOWN_NAME_ZOOM_SPAN]],
       ],
       maxzoom: 12.5,
-      layout: { ...placeLayout, 'text-size': byZoom({ 7: 11, 12: 13 }), 'text-padding': 20 },
+      layout: {
+        ...placeLayout,
+        'text-size': interpolateByZoom({ 7: 11, 12: 13 }),
+        'text-padding': 20,
+      },
     }),
   ];
 }

@@ -1,4 +1,4 @@
-import { MAP_BOUNDS, MIN_ZOOM } from '../../config/map.js';
+import { MIN_ZOOM } from '../../config/map.js';
 import { fromMercator, toMercator, WORLD_SIZE } from './mercator.js';
 
 /** When panels cover nearly the whole map, this much of it still counts as visible. */
@@ -44,9 +44,4 @@ export function fitCamera(
     y: vertical.middle + vertical.shift / worldSize,
   });
   return { ...center, zoom };
-}
-
-export function isInsideMap({ lat, lon }) {
-  const [west, south, east, north] = MAP_BOUNDS;
-  return lon >= west && lon <= east && lat >= south && lat <= north;
 }

@@ -1,5 +1,5 @@
 /** Returns a style expression that interpolates between `{ [zoom]: value }` stops. */
-export function byZoom(valuesByZoom, base = 1) {
+export function interpolateByZoom(valuesByZoom, base = 1) {
   const stops = Object.entries(valuesByZoom)
     .map(([zoom, value]) => [Number(zoom), value])
     .sort(([firstZoom], [secondZoom]) => firstZoom - secondZoom);

@@ -1,20 +1,7 @@
-import { getContrastRatio } from '../../utils/color.js';
+import { getContrastRatio, mixColors } from '../../utils/color.js';
 
 const MIN_CONTRAST = { light: 1.45, dark: 2.8 };
 const MIX_STEP = 0.04;
-
-/** Returns the #RRGGBB color that lies `fraction` of the way from one color to another. */
-export function mixColors(fromColor, toColor, fraction) {
-  const channels = [1, 3, 5].map((offset) => {
-    const [from, to] = [fromColor, toColor].map((color) =>
-      parseInt(color.slice(offset, offset + 2), 16),
-    );
-    return Math.round(from + (to - from) * fraction)
-      .toString(16)
-      .padStart(2, '0');
-  });
-  return `#${channels.join('')}`.toUpperCase();
-}
 
 /** Returns a route's color on the map. Yellow darkens to show on the light map, and Brown lightens on the dark. */
 export function getLineColor(route, { colors, isDark }) {

@@ -1,7 +1,8 @@
 import { MAP_FONTS } from '../../config/map.js';
-import { byZoom, isEqual, toLiteral } from './expressions.js';
+import { mixColors } from '../../utils/color.js';
+import { interpolateByZoom, isEqual, toLiteral } from './expressions.js';
 import { getCasingColor, ROUND_LINE, scaleLabel, toVisibility } from './layerParts.js';
-import { getLineColor, mixColors } from './lineColor.js';
+import { getLineColor } from './lineColor.js';
 
 /** The width of one strand in points, by zoom. */
 const STRAND_WIDTHS = {
@@ -13,8 +14,8 @@ const CASING_WIDTH = 2;
 /** Strands lie this many widths apart, so that a hairline separates two similar colors. */
 const STRAND_PITCH = 1.2;
 
-const byStrandWidth = (mode, getValue) =>
-  byZoom(
+const interpolateByStrandWidth = (mode, getValue) =>
+  interpolateByZoom(
     Object.fromEntries(
       Object.entries(STRAND_WIDTHS[mode]).map(([zoom, width]) => [zoom, getValue(width)]),
     ),
@@ -28,8 +29,12 @@ function createStrandLayers(mode, { color, isVisible }, theme) {
     layout: { ...ROUND_LINE, ...toVisibility(isVisible) },
     paint: {
       'line-color': lineColor,
-      'line-width': byStrandWidth(mode, (width) => width + extraWidth),
-      'line-offset': byStrandWidth(mode, (width) => ['*', ['get', 'offset'], width * STRAND_PITCH]),
+      'line-width': interpolateByStrandWidth(mode, (width) => width + extraWidth),
+      'line-offset': interpolateByStrandWidth(mode, (width) => [
+        '*',
+        ['get', 'offset'],
+        width * STRAND_PITCH,
+      ]),
     },
   });
   return [
@@ -97,7 +102,7 @@ export function createBusLineLayers({ isVisible }, theme) {
       layout: { ...ROUND_LINE, ...toVisibility(isVisible) },
       paint: {
         'line-color': mixColors(primary, mapLand, 0.42),
-        'line-width': byZoom({ 8: 0.5, 11: 1, 14: 2, 17: 4 }),
+        'line-width': interpolateByZoom({ 8: 0.5, 11: 1, 14: 2, 17: 4 }),
       },
     },
     createRouteNameLayer(theme, { id: 'bus-numbers', minzoom: 11.5, isVisible, color: primary }),

@@ -1,5 +1,5 @@
 import { MAP_FONTS } from '../../config/map.js';
-import { byZoom, isEqual, toLiteral } from './expressions.js';
+import { interpolateByZoom, isEqual, toLiteral } from './expressions.js';
 import {
   createStopLabelLayer,
   createTrackLabelLayers,
@@ -44,7 +44,7 @@ function createOutageLayers(theme) {
       id: 'outages',
       type: 'circle',
       paint: {
-        'circle-radius': byZoom({ 9: 6.5, 13: 9 }),
+        'circle-radius': interpolateByZoom({ 9: 6.5, 13: 9 }),
         'circle-color': tooLate,
         'circle-stroke-color': getCasingColor(theme),
         'circle-stroke-width': 2,
@@ -57,7 +57,7 @@ function createOutageLayers(theme) {
       layout: {
         'text-field': '!',
         'text-font': toLiteral([MAP_FONTS.semibold]),
-        'text-size': byZoom({ 9: 11, 13: 15 }),
+        'text-size': interpolateByZoom({ 9: 11, 13: 15 }),
         'text-allow-overlap': true,
         'text-padding': 6,
       },
@@ -77,7 +77,7 @@ export function createStationLayers({ selectedStopId }, theme) {
       filter: isEqual('mode', mode),
       minzoom: MIN_STOP_ZOOM[mode],
       paint: {
-        'circle-radius': byZoom({
+        'circle-radius': interpolateByZoom({
           9: 1.5,
           11: 2,
           12: getRadius(2.4, 0.1),
@@ -86,7 +86,7 @@ export function createStationLayers({ selectedStopId }, theme) {
         }),
         'circle-color': getStopFillColor(theme),
         'circle-stroke-color': isDark ? colors.background : colors.text,
-        'circle-stroke-width': byZoom({ 9: 0.9, 14: 1.8 }),
+        'circle-stroke-width': interpolateByZoom({ 9: 0.9, 14: 1.8 }),
       },
     })),
     ...createTrackLabelLayers(theme, {
@@ -96,7 +96,7 @@ export function createStationLayers({ selectedStopId }, theme) {
         ['!=', ['get', 'stopId'], selectedStopId],
       ],
       layout: {
-        'text-size': byZoom({ 11: scaleLabel(11, theme), 14: scaleLabel(13, theme) }),
+        'text-size': interpolateByZoom({ 11: scaleLabel(11, theme), 14: scaleLabel(13, theme) }),
         'text-radial-offset': ['case', HAS_OUTAGE, 1.2, getRadius(0.6, 0.12)],
       },
     }),
@@ -113,10 +113,10 @@ export function createBusStopLayers({ isVisible }, theme) {
       minzoom: MIN_STOP_ZOOM.bus,
       layout: toVisibility(isVisible),
       paint: {
-        'circle-radius': byZoom({ 14: 2, 17: 5 }),
+        'circle-radius': interpolateByZoom({ 14: 2, 17: 5 }),
         'circle-color': getStopFillColor(theme),
         'circle-stroke-color': theme.colors.primary,
-        'circle-stroke-width': byZoom({ 14: 1.2, 17: 2.2 }),
+        'circle-stroke-width': interpolateByZoom({ 14: 1.2, 17: 2.2 }),
       },
     },
     createStopLabelLayer(theme, {

@@ -1,3 +1,4 @@
+import { passesStepFreeFilter } from '../stops/stepFree.js';
 import { getMetersPerPoint } from './mercator.js';
 import { MIN_STOP_ZOOM } from './stopLayers.js';
 
@@ -7,9 +8,8 @@ const TAP_RADIUS_POINTS = 26;
 /** Bus stops surround every station, so a station counts as this much nearer than it is. */
 const STATION_DISTANCE_FACTOR = 0.5;
 
-/** The step-free filter keeps bus stops, because every CTA bus is accessible. */
 export function isStopShown(stop, { modes, isStepFreeOnly }) {
-  return modes[stop.mode] && (!isStepFreeOnly || stop.mode === 'bus' || stop.stepFree === true);
+  return modes[stop.mode] && (!isStepFreeOnly || passesStepFreeFilter(stop));
 }
 
 /** Returns the drawn stop that a tap `{ lat, lon, zoom }` on the system map means, if any. */

@@ -1,4 +1,5 @@
-import { byZoom, isEqual } from './expressions.js';
+import { mixColors } from '../../utils/color.js';
+import { interpolateByZoom, isEqual } from './expressions.js';
 import { createCollection, createFeature, toCoordinate } from './features.js';
 import {
   createTrackLabelLayers,
@@ -7,7 +8,7 @@ import {
   ROUND_LINE,
   scaleLabel,
 } from './layerParts.js';
-import { getLineColor, mixColors } from './lineColor.js';
+import { getLineColor } from './lineColor.js';
 import { toMapLabel } from './mapLabel.js';
 
 const LINE_PARTS = ['route', 'ridden', 'remaining'];
@@ -58,7 +59,12 @@ function createStopOverlay({ stops }, route, theme, { color, fadedColor }) {
       rank: getLabelRank(stop, index, stops),
     }),
   );
-  const ifPassed = (passedValue, value) => ['case', isEqual('isPassed', true), passedValue, value];
+  const createPassedCase = (passedValue, value) => [
+    'case',
+    isEqual('isPassed', true),
+    passedValue,
+    value,
+  ];
   const createLayers = ({ id, isEnd, minzoom, radius, strokeWidth, textSize }) => ({
     circles: {
       id,
@@ -69,7 +75,7 @@ function createStopOverlay({ stops }, route, theme, { color, fadedColor }) {
         'circle-radius': radius,
         'circle-color': getStopFillColor(theme),
         'circle-stroke-width': strokeWidth,
-        'circle-stroke-color': ifPassed(fadedColor, color),
+        'circle-stroke-color': createPassedCase(fadedColor, color),
       },
     },
     labels: createTrackLabelLayers(theme, {
@@ -81,7 +87,7 @@ function createStopOverlay({ stops }, route, theme, { color, fadedColor }) {
         'text-radial-offset': 1,
         'text-padding': 5,
       },
-      paint: { 'text-color': ifPassed(theme.colors.secondaryText, theme.colors.text) },
+      paint: { 'text-color': createPassedCase(theme.colors.secondaryText, theme.colors.text) },
     }),
   });
   const minzoom = MIN_STOP_ZOOM[route.mode];
@@ -89,8 +95,8 @@ function createStopOverlay({ stops }, route, theme, { color, fadedColor }) {
     id: 'trip-stops',
     isEnd: false,
     minzoom,
-    radius: byZoom({ [minzoom]: 2.5, [minzoom + 2]: 4.5 }),
-    strokeWidth: byZoom({ [minzoom]: 2, [minzoom + 2]: 3 }),
+    radius: interpolateByZoom({ [minzoom]: 2.5, [minzoom + 2]: 4.5 }),
+    strokeWidth: interpolateByZoom({ [minzoom]: 2, [minzoom + 2]: 3 }),
     textSize: 12.5,
   });
   const ends = createLayers({

@@ -13,7 +13,7 @@ export const entitlementSchema = z.object({
 });
 
 /** A renewal cannot be confirmed offline, so a confirmed tier outlasts expiresAt by this long. */
-export const OFFLINE_GRACE_MS = 3 * DAY_MS;
+const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 export function isEntitledToPremium({ tier, expiresAt }, now) {
   return tier === 'premium' && now < Date.parse(expiresAt) + OFFLINE_GRACE_MS;

@@ -3,3 +3,9 @@ export function getSpokenRouteName(route) {
   if (route.mode === 'rail') return route.longName;
   return route.mode === 'bus' ? `${route.shortName} bus` : `Metra ${route.shortName}`;
 }
+
+/** "Red Line to Howard" */
+export const getSpokenDirection = (route, headsign) =>
+  `${getSpokenRouteName(route)} to ${headsign}`;
+
+export const getVehicleNoun = (route) => (route.mode === 'bus' ? 'bus' : 'train');

@@ -2,6 +2,9 @@ import { getDistanceMeters } from '../../utils/geometry.js';
 
 const NEAREST_STATION_COUNT = 2;
 
+/** Every CTA bus is accessible, so the step-free filter removes only stations. */
+export const passesStepFreeFilter = (stop) => stop.mode === 'bus' || stop.stepFree === true;
+
 /**
  * Returns the step-free stations with no outage to use instead of `stop`, nearest first: the two
  * nearest that share a line with it, and the nearest on each of its lines that those do not serve.

@@ -1,4 +1,9 @@
-import { getDistanceMeters, METERS_PER_DEGREE_LATITUDE } from '../../utils/geometry.js';
+import {
+  compareByDistance,
+  getDistanceMeters,
+  METERS_PER_DEGREE_LATITUDE,
+} from '../../utils/geometry.js';
+import { getAgencyId, getUnprefixedId } from '../agencies.js';
 import { decodeStop, ID_COLUMN, LATITUDE_COLUMN, MODE_COLUMN } from './stopList.js';
 
 function findFirstRowIndex(stopRows, minLatitude) {
@@ -14,8 +19,8 @@ function findFirstRowIndex(stopRows, minLatitude) {
 
 /** Describes a route that the server knows and the bundled list, being older, does not. */
 function createUnlistedRoute(routeId) {
-  const [agencyId, name = agencyId] = routeId.split(':');
-  const mode = agencyId === 'metra' ? 'commuter' : 'bus';
+  const name = getUnprefixedId(routeId);
+  const mode = getAgencyId(routeId) === 'metra' ? 'commuter' : 'bus';
   return { id: routeId, shortName: name, longName: name, mode, color: '#55657B' };
 }
 
@@ -46,7 +51,7 @@ export function createStopCatalog({ routes, stopRows }) {
       const distanceMeters = getDistanceMeters(point, stop);
       if (distanceMeters <= radiusMeters) matches.push({ stop, distanceMeters });
     }
-    return matches.sort((a, b) => a.distanceMeters - b.distanceMeters);
+    return matches.sort(compareByDistance);
   }
 
   const getStopRange = (startIndex, endIndex) =>

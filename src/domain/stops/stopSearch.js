@@ -1,4 +1,5 @@
 import { getDistanceMeters } from '../../utils/geometry.js';
+import { getUnprefixedId } from '../agencies.js';
 
 const INDEX_BATCH_SIZE = 1000;
 
@@ -46,13 +47,10 @@ function getRouteWords(route) {
   return route.mode === 'rail' ? `${shortName} ${splitWords(route.longName)[0]}` : shortName;
 }
 
-/** The id without its agency: the number on a bus sign, or a Metra code such as "otc". */
-const getStopCode = (stop) => stop.id.slice(stop.id.indexOf(':') + 1).toLowerCase();
-
 function createIndexEntry(stop, wordsByRouteId) {
   const nameText = joinWords(splitWords(stop.name));
   const routeText = joinWords(stop.routeIds.map((routeId) => wordsByRouteId.get(routeId)));
-  const code = stop.mode === 'rail' ? null : getStopCode(stop);
+  const code = stop.mode === 'rail' ? null : getUnprefixedId(stop.id).toLowerCase();
   const keyText = nameText + routeText;
   return {
     stop,

@@ -1,4 +1,4 @@
-import { getDistanceMeters } from '../../utils/geometry.js';
+import { sortByDistance } from '../../utils/geometry.js';
 
 const CLOSE_STOP_RADIUS_METERS = 400;
 /** A station's position is the middle of its platform, which at Austin (Blue) is 204 m from the bus. */
@@ -65,9 +65,7 @@ export function findCloseStops(catalog, stop) {
     ...findOtherStopsWithin(catalog, stop, CLOSE_STOP_RADIUS_METERS),
     ...findPairedStations(catalog, stop),
   ]);
-  return [...closeStops]
-    .map((other) => ({ stop: other, distanceMeters: getDistanceMeters(stop, other) }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+  return sortByDistance([...closeStops], stop);
 }
 
 /**

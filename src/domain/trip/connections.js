@@ -1,5 +1,6 @@
-import { getDepartureTime, isDependable, isMissed, describeTime } from '../boards/catchStatus.js';
+import { describeTime, isMissed } from '../boards/catchStatus.js';
 import { getWalk } from '../boards/walkTime.js';
+import { getExpectedTime, getHeadsignKey, isDependable } from '../departures.js';
 
 const MAX_CONNECTION_COUNT = 3;
 const TIMES_PER_CONNECTION = 2;
@@ -14,15 +15,15 @@ export function findConnections({ stops, entriesByStopId, routeId, arrivesAt, se
   const connectionsByKey = new Map();
   for (const stop of stops) {
     const walk = getWalk(stops[0], stop, settings.walkSpeedMps);
-    const isMade = (departure) =>
+    const isReachable = (departure) =>
       departure.routeId !== routeId &&
       isDependable(departure) &&
       !isMissed(
         describeTime(departure, { now: arrivesAt, walk, tightMinutes: settings.tightMinutes }),
       );
 
-    for (const departure of entriesByStopId[stop.id]?.departures.filter(isMade) ?? []) {
-      const key = `${departure.routeId}|${departure.headsign}`;
+    for (const departure of entriesByStopId[stop.id]?.departures.filter(isReachable) ?? []) {
+      const key = getHeadsignKey(departure);
       if (!connectionsByKey.has(key)) {
         connectionsByKey.set(key, {
           key,
@@ -47,6 +48,6 @@ export function findConnections({ stops, entriesByStopId, routeId, arrivesAt, se
     .slice(0, MAX_CONNECTION_COUNT)
     .sort(
       (first, second) =>
-        getDepartureTime(first.departures[0]) - getDepartureTime(second.departures[0]),
+        getExpectedTime(first.departures[0]) - getExpectedTime(second.departures[0]),
     );
 }

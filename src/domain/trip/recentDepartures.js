@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../config/constants.js';
-import { getDepartureTime } from '../boards/catchStatus.js';
+import { getExpectedTime } from '../departures.js';
 
 /** The furthest back that the server's window can start. */
 export const RECENT_WINDOW_MS = 15 * MINUTE_MS;
@@ -12,7 +12,7 @@ const MAX_RECENT_COUNT = 6;
  */
 export function getRecentDepartures(departures, now) {
   const latestFirst = departures
-    .filter((departure) => !departure.cancelled && getDepartureTime(departure) < now)
+    .filter((departure) => !departure.cancelled && getExpectedTime(departure) < now)
     .reverse();
   const countLater = ({ routeId, headsign }, index) =>
     latestFirst

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../config/constants.js';
-import { isDependable } from '../boards/catchStatus.js';
+import { getExpectedTime, isDependable } from '../departures.js';
 import { findAlightStopTime } from './alighting.js';
-import { findMatchingStopTime, getExpectedTime } from './tripState.js';
+import { findMatchingStopTime } from './tripState.js';
 
 const CANDIDATES_PER_HEADSIGN = 2;
 const MAX_CANDIDATE_COUNT = 8;

@@ -1,8 +1,6 @@
-import { MINUTE_MS } from '../../config/constants.js';
-import { getExpectedTime, isTripInProgress } from './tripState.js';
-
-/** Live data older than this is shown as old, and the clock estimates the progress. */
-const STALE_AFTER_MS = 2 * MINUTE_MS;
+import { STALE_AFTER_MS } from '../../config/constants.js';
+import { getExpectedTime } from '../departures.js';
+import { isTripInProgress } from './tripState.js';
 
 /** The clock never passes the alighting stop: only live data confirms an arrival. */
 function estimatePassedSequence(trip, now) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { LINK_PREFIX } from '../../config/constants.js';
 import { formatTimeOfDay } from '../../utils/chicagoTime.js';
+import { formatCode, normalizeCode } from '../codes.js';
+import { getShareLink } from '../links.js';
 import { getSpokenRouteName } from '../stops/routeNames.js';
 
 const SHARE_CODE_LENGTH = 8;
@@ -15,19 +16,16 @@ function extractCode(input) {
   const embeddedCode = EMBEDDED_CODE_PATTERNS.map((pattern) => pattern.exec(input)?.[1]).find(
     Boolean,
   );
-  return (embeddedCode ?? input).toUpperCase().replace(/[^0-9A-Z]/g, '');
+  return normalizeCode(embeddedCode ?? input);
 }
 
-/** A typed code, or a pasted link or message, as a bare code. The server resolves look-alikes. */
+/** A typed code, or a pasted link or message, as a bare code. */
 export const typedShareCodeSchema = z
   .string()
   .transform(extractCode)
   .refine((code) => code.length === SHARE_CODE_LENGTH, {
     error: `A trip code has ${SHARE_CODE_LENGTH} letters and numbers. Check it, or paste the whole message.`,
   });
-
-/** "7K2M-9XQ4" */
-export const formatShareCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
 
 /** The message is complete in itself, for a reader without the app. */
 export function createShareContent(
@@ -40,8 +38,8 @@ export function createShareContent(
     title: `My trip to ${alightStop.stopName}`,
     message: [
       `${opening} the ${getSpokenRouteName(route)} toward ${headsign}, ${arrival} at ${alightStop.stopName} at ${formatTimeOfDay(arrivesAt)} Chicago time.`,
-      `Follow along in Catch 312: ${LINK_PREFIX}share/${code}`,
-      `Or enter the code ${formatShareCode(code)} in Settings, under “Follow a shared trip”.`,
+      `Follow along in Catch 312: ${getShareLink(code)}`,
+      `Or enter the code ${formatCode(code)} in Settings, under “Follow a shared trip”.`,
     ].join('\n\n'),
   };
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../config/constants.js';
+import { getExpectedTime } from '../departures.js';
 
 export const LOST_AFTER_MS = 5 * MINUTE_MS;
 const END_AFTER_ARRIVAL_MS = 30 * MINUTE_MS;
@@ -13,10 +14,6 @@ function findLatestInstant(instants) {
   const times = instants.filter(Boolean).map((instant) => Date.parse(instant));
   return times.length > 0 ? toInstant(Math.max(...times)) : null;
 }
-
-/** Returns the last known time at a stop, in epoch ms. */
-export const getExpectedTime = (stopTime) =>
-  Date.parse(stopTime.predictedAt ?? stopTime.scheduledAt);
 
 export const getStopTime = (trip, sequence) =>
   trip.stopTimes.find((stopTime) => stopTime.sequence === sequence);

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../../config/constants.js';
 import { formatClockTime, formatTimeOfDay } from '../../utils/chicagoTime.js';
 import { formatCount } from '../../utils/text.js';
-import { getSpokenRouteName } from '../stops/routeNames.js';
+import { getSpokenDirection, getVehicleNoun } from '../stops/routeNames.js';
 
-export const getVehicleNoun = (route) => (route.mode === 'bus' ? 'bus' : 'train');
+const SOURCE_NAMES = { live: 'live', stale: 'estimated', scheduled: 'scheduled' };
 
 const getMinutesUntil = (time, now) => Math.floor((Date.parse(time) - now) / MINUTE_MS);
 
@@ -82,7 +82,7 @@ export function describeSharedTrip(progress, now) {
 
 /** "8 min · live": the line under the arrival time. */
 export function describeArrival({ phase, arrivesAt, timeSource }, now) {
-  const source = timeSource === 'stale' ? 'estimated' : timeSource;
+  const source = SOURCE_NAMES[timeSource];
   if (phase === 'waiting') return `arrival · ${source}`;
   const minutes = getMinutesUntil(arrivesAt, now);
   if (minutes >= 1) return `${formatMinutes(minutes)} · ${source}`;
@@ -95,7 +95,7 @@ export function getTripAnnouncement(progress) {
   if (!hasArrivalTime(progress)) return describeOutcome(progress).title;
   const lostPrefix = isLost ? 'No live updates. ' : '';
   if (phase === 'waiting') {
-    return `${lostPrefix}Waiting at ${boardStop.stopName} for the ${getSpokenRouteName(route)} to ${headsign}.`;
+    return `${lostPrefix}Waiting at ${boardStop.stopName} for the ${getSpokenDirection(route, headsign)}.`;
   }
   const suffix = nextStop === alightStop ? 'This is your stop.' : `${formatStopsLeft(progress)}.`;
   return `${lostPrefix}Next stop: ${nextStop.stopName}. ${suffix}`;
@@ -103,5 +103,5 @@ export function getTripAnnouncement(progress) {
 
 /** "arriving 8:29 AM, live" */
 export function getSpokenArrival({ arrivesAt, timeSource }) {
-  return `arriving ${formatTimeOfDay(arrivesAt)}, ${timeSource === 'stale' ? 'estimated' : timeSource}`;
+  return `arriving ${formatTimeOfDay(arrivesAt)}, ${SOURCE_NAMES[timeSource]}`;
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../config/constants.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
 import { LINKS } from '../links.js';
-import { getSpokenRouteName } from '../stops/routeNames.js';
+import { getSpokenDirection } from '../stops/routeNames.js';
 import { describeTrip, formatStopsLeft, hasArrivalTime } from '../trip/tripText.js';
 import { describeRouteBadge } from './routeBadge.js';
 
@@ -29,7 +29,7 @@ export function getLockScreenContent(progress, now) {
 
   return {
     badge: describeRouteBadge(route),
-    routeText: `${getSpokenRouteName(route)} to ${headsign}`,
+    routeText: getSpokenDirection(route, headsign),
     title,
     subtitle: detail,
     compactText: willArrive ? `${stopCount} left` : 'Check',

@@ -1,12 +1,12 @@
-import { HOUR_MS, MINUTE_MS } from '../../config/constants.js';
+import { MINUTE_MS } from '../../config/constants.js';
 import { WIDGET_LABEL } from '../../config/widgets.js';
 import {
   formatClockTime,
   formatTimeOfDay,
   getChicagoParts,
-  WEEKDAY_NAMES,
+  SHORT_WEEKDAY_NAMES,
 } from '../../utils/chicagoTime.js';
-import { getDepartureTime, isDependable } from '../boards/catchStatus.js';
+import { getExpectedTime, getHeadsignKey, isDependable, WINDOW_MS } from '../departures.js';
 import { getStopLink, LINKS } from '../links.js';
 import { describeRouteBadge } from './routeBadge.js';
 
@@ -14,9 +14,6 @@ const MAX_FAVORITE_COUNT = 2;
 const SMALL_ROW_COUNT = 2;
 const MEDIUM_ROW_COUNT = 3;
 const TIMES_PER_ROW = 3;
-
-/** The span of one departures response. */
-export const WINDOW_MS = HOUR_MS;
 
 /** iOS renders every entry ahead of time under a memory limit, so later hours get fewer entries. */
 const LATER_ENTRY_INTERVAL_MS = 5 * MINUTE_MS;
@@ -49,7 +46,7 @@ function combineSources(entry, timetable) {
   const entryEnd = entry.fetchedAt + WINDOW_MS;
   const tripIds = new Set(entry.departures.map(({ tripId }) => tripId));
   const laterDepartures = (timetable?.departures ?? []).filter(
-    (departure) => getDepartureTime(departure) > entryEnd && !tripIds.has(departure.tripId),
+    (departure) => getExpectedTime(departure) > entryEnd && !tripIds.has(departure.tripId),
   );
   return {
     departures: [...entry.departures, ...laterDepartures],
@@ -66,11 +63,11 @@ function prepareSource(favorite, { departures, fetchedAt, coveredUntil }, catalo
       (departure) => isDependable(departure) && (routeId === null || departure.routeId === routeId),
     )
     .map((departure) => {
-      const time = getDepartureTime(departure);
+      const time = getExpectedTime(departure);
       return {
         time,
         text: formatClockTime(time),
-        rowKey: `${departure.routeId}|${departure.headsign}`,
+        rowKey: getHeadsignKey(departure),
         routeId: departure.routeId,
         headsign: departure.headsign,
         isPredicted: departure.realtime,
@@ -128,7 +125,7 @@ function allocateMediumRows(sources, time) {
 
 /** Has the weekday, because Android can leave a widget unchanged for days. */
 function formatDataTime(fetchedAt) {
-  const weekday = WEEKDAY_NAMES[getChicagoParts(fetchedAt).weekday].slice(0, 3);
+  const weekday = SHORT_WEEKDAY_NAMES[getChicagoParts(fetchedAt).weekday];
   return `${weekday} ${formatTimeOfDay(fetchedAt)}`;
 }
 

@@ -8,15 +8,13 @@ import {
   listHourWindows,
   suggestAlarm,
 } from '../../domain/alarms/alarmChoices.js';
+import { listAllDepartures } from '../../domain/departures.js';
 import { fetchStopDepartures } from '../../store/boards/departuresApi.js';
 import { useDepartures } from '../boards/useDepartures.js';
 import { useNow } from '../useNow.js';
 import { usePolledThunk } from '../usePolledThunk.js';
 
 const TIMETABLE_REFRESH_MS = 5 * MINUTE_MS;
-
-const listEntryDepartures = (entry) =>
-  entry ? [...entry.departures, ...entry.nextDepartures] : [];
 
 /** Returns { departures, isCurrent, hasFailed, retry }. The last hour's departures stay while the next load. */
 function useHourDepartures(stopId, startTimes) {
@@ -31,7 +29,7 @@ function useHourDepartures(stopId, startTimes) {
       const entries = responses.map((response) => response[stopId]);
       if (entries.some(({ status }) => status === 'noTimetable'))
         throw new Error(`No timetable for ${stopId}`);
-      return { windowsKey, departures: entries.flatMap(listEntryDepartures) };
+      return { windowsKey, departures: entries.flatMap(listAllDepartures) };
     },
     [stopId, windowsKey],
   );
@@ -53,7 +51,7 @@ export function useAlarmForm(stopId, savedAlarm) {
   const [openedAt] = useState(now);
   const [editedDraft, setEditedDraft] = useState(savedAlarm);
   const { entriesByStopId, connection } = useDepartures([stopId]);
-  const nextDepartures = listEntryDepartures(entriesByStopId[stopId]);
+  const nextDepartures = listAllDepartures(entriesByStopId[stopId]);
   const draft = editedDraft ?? suggestAlarm(stopId, nextDepartures, openedAt);
 
   const hour = useHourDepartures(stopId, listHourWindows(draft, now));

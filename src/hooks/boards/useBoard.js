@@ -6,10 +6,11 @@ import {
   hasNothingCatchable,
   orderBoards,
 } from '../../domain/boards/boardLayout.js';
-import { findBoardStops, isInRegion } from '../../domain/boards/nearbySet.js';
+import { findBoardStops } from '../../domain/boards/nearbySet.js';
 import { describePoint } from '../../domain/stops/placeNames.js';
 import { selectSettings } from '../../store/boards/settingsSlice.js';
-import { useFavorites } from '../alerts/useFavorites.js';
+import { isInRegion } from '../../utils/geometry.js';
+import { useFavorites } from '../favorites/useFavorites.js';
 import { useStopCatalog } from '../useStopCatalog.js';
 import { useBoardFilter } from './useBoardFilter.js';
 import { useOrigin } from './useOrigin.js';
@@ -27,7 +28,7 @@ function getEmptyReason({ origin, filter, stopSet, boards }) {
     : null;
 }
 
-function getPlaceText(catalog, { anchor, isManual, name, status }) {
+function getOriginText(catalog, { anchor, isManual, name, status }) {
   if (!anchor) return status === 'locating' ? 'finding your location…' : 'no starting point';
   if (isManual) return `from ${name ?? 'your chosen point'}`;
   const nearestName = describePoint(catalog, anchor);
@@ -61,8 +62,8 @@ export function useBoard(board) {
 
   return {
     origin,
-    placeText: useMemo(
-      () => getPlaceText(catalog, { anchor, isManual, name, status }),
+    originText: useMemo(
+      () => getOriginText(catalog, { anchor, isManual, name, status }),
       [anchor, catalog, isManual, name, status],
     ),
     boards: useMemo(() => orderBoards(boards, sort), [boards, sort]),

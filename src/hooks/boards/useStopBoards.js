@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../../config/constants.js';
 import { hasUnreachableLine } from '../../domain/boards/boardRows.js';
-import { appendLaterDepartures, buildStopBoard, WINDOW_MS } from '../../domain/boards/stopBoard.js';
+import { appendLaterDepartures, buildStopBoard } from '../../domain/boards/stopBoard.js';
 import { getWalk } from '../../domain/boards/walkTime.js';
+import { getWindowStart, WINDOW_MS, WINDOW_STEP_MS } from '../../domain/departures.js';
 import { selectOriginPoint } from '../../store/boards/locationSlice.js';
 import { selectSettings } from '../../store/boards/settingsSlice.js';
 import { selectFollowedTrip } from '../../store/trip/tripSlice.js';
@@ -14,11 +15,6 @@ import { useDepartures } from './useDepartures.js';
 
 /** For an arrival further ahead than this, the current window would hold too few connections. */
 const LATE_ARRIVAL_MS = 10 * MINUTE_MS;
-
-/** A moved window starts on a multiple of this, so that a clock tick does not cause a request. */
-const WINDOW_STEP_MS = 5 * MINUTE_MS;
-
-const getWindowStart = (time) => new Date(time - (time % WINDOW_STEP_MS)).toISOString();
 
 /** Returns the following window's entries for each Metra station where the rider misses all of a line's trains. */
 function useLaterTrains(targets, entriesByStopId, { origin, walkSpeedMps, readyAt }) {
@@ -41,10 +37,10 @@ function useLaterTrains(targets, entriesByStopId, { origin, walkSpeedMps, readyA
  * Returns { boards, connection }: one board (see buildStopBoard) for each of `targets`, in order. A
  * target is { stop, routeIds?, favoriteRouteIds? }, and its other fields are copied to its board.
  *
- * Walks start at the rider's position. With the option `connection` ({ fromStopId, arrivesAt }), they
+ * Walks start at the rider's position. With the option `transfer` ({ fromStopId, arrivesAt }), they
  * start at that stop when the rider's vehicle arrives there.
  */
-export function useStopBoards(targets, { connection: transfer, sort, catchableOnly } = {}) {
+export function useStopBoards(targets, { transfer, sort, catchableOnly } = {}) {
   const now = useNow();
   const catalog = useStopCatalog();
   const riderPoint = useSelector(selectOriginPoint);

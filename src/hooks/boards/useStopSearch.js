@@ -1,13 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useState } from 'react';
-import { findSuggestedStops, isInRegion } from '../../domain/boards/nearbySet.js';
+import { DOWNTOWN } from '../../config/map.js';
+import { findSuggestedStops } from '../../domain/boards/nearbySet.js';
 import { createSearchIndex, searchStops, sortSearchIndex } from '../../domain/stops/stopSearch.js';
-import { useFavorites } from '../alerts/useFavorites.js';
+import { isInRegion } from '../../utils/geometry.js';
+import { useFavorites } from '../favorites/useFavorites.js';
 import { useStopCatalog } from '../useStopCatalog.js';
 import { useOrigin } from './useOrigin.js';
-
-/** State and Madison, which orders the results for a rider with no position in the region. */
-const DOWNTOWN = { lat: 41.882, lon: -87.6278 };
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../../config/constants.js';
+import { getWindowStart } from '../../domain/departures.js';
 import { findCloseStops } from '../../domain/stops/transfers.js';
 import { findConnections } from '../../domain/trip/connections.js';
 import { fetchStopDepartures } from '../../store/boards/departuresApi.js';
@@ -9,9 +10,6 @@ import { usePolledThunk } from '../usePolledThunk.js';
 import { useStopCatalog } from '../useStopCatalog.js';
 
 const MAX_CLOSE_STOP_COUNT = 10;
-
-/** The window starts on a multiple of this, so that a small change of prediction makes no request. */
-const WINDOW_STEP_MS = 5 * MINUTE_MS;
 
 /** Polls the first connections at the catalog's `stop` from a vehicle of routeId; see findConnections. */
 export function useConnections({ stop, routeId, arrivesAt }) {
@@ -26,7 +24,7 @@ export function useConnections({ stop, routeId, arrivesAt }) {
     ],
     [catalog, stop],
   );
-  const startTime = new Date(arrivesAt - (arrivesAt % WINDOW_STEP_MS)).toISOString();
+  const startTime = getWindowStart(arrivesAt);
   const thunk = useMemo(
     () =>
       fetchStopDepartures(

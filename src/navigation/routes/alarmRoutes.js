@@ -9,11 +9,6 @@ export const alarmRoutes = [
     getComponent: () => require('../../screens/AlarmEditorScreen.js').default,
   },
   {
-    name: 'WidgetHelp',
-    path: 'widgets',
-    getComponent: () => require('../../screens/WidgetHelpScreen.js').default,
-  },
-  {
     name: 'StopAlert',
     isSheet: true,
     getComponent: () => require('../../screens/StopAlertScreen.js').default,

@@ -6,8 +6,4 @@ export const boardRoutes = [
     isSheet: true,
     getComponent: () => require('../../screens/BoardFilterScreen.js').default,
   },
-  {
-    name: 'OfflineSchedule',
-    getComponent: () => require('../../screens/OfflineScheduleScreen.js').default,
-  },
 ];

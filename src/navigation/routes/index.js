@@ -4,6 +4,8 @@ import { boardRoutes } from './boardRoutes.js';
 import { guideRoutes } from './guideRoutes.js';
 import { mapRoutes } from './mapRoutes.js';
 import { premiumRoutes } from './premiumRoutes.js';
+import { settingsRoutes } from './settingsRoutes.js';
+import { stopRoutes } from './stopRoutes.js';
 import { tripRoutes } from './tripRoutes.js';
 
 /**
@@ -12,10 +14,12 @@ import { tripRoutes } from './tripRoutes.js';
  */
 export const ROUTES = [
   ...boardRoutes,
+  ...stopRoutes,
   ...alertRoutes,
   ...tripRoutes,
   ...mapRoutes,
   ...guideRoutes,
+  ...settingsRoutes,
   ...premiumRoutes,
   ...alarmRoutes,
 ];

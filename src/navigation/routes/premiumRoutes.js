@@ -8,6 +8,4 @@ export const premiumRoutes = [
     name: 'RecoveryCodeEntry',
     getComponent: () => require('../../screens/RecoveryCodeEntryScreen.js').default,
   },
-  { name: 'About', getComponent: () => require('../../screens/AboutScreen.js').default },
-  { name: 'Privacy', getComponent: () => require('../../screens/PrivacyScreen.js').default },
 ];

@@ -9,6 +9,7 @@ import {
 } from '../../domain/alarms/alarmDepartures.js';
 import { MAX_SCHEDULED_ALARMS } from '../../domain/alarms/alarmNotifications.js';
 import { listOccurrences, OCCURRENCE_LIFETIME_MS } from '../../domain/alarms/alarmSchedule.js';
+import { listAllDepartures } from '../../domain/departures.js';
 import { fetchStopDepartures } from '../boards/departuresApi.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
 import { selectAlarms } from './alarmsSlice.js';
@@ -72,10 +73,10 @@ const fetchLookups =
     const now = clock.now();
     const lookups = {};
     for (const occurrence of newLookups) {
-      const { departures, nextDepartures, status } = entries[occurrence.alarm.stopId];
+      const entry = entries[occurrence.alarm.stopId];
       // An empty lookup would report that the departure is not scheduled.
-      if (status === 'noTimetable') continue;
-      lookups[occurrence.key] = createLookup(occurrence, [...departures, ...nextDepartures], now);
+      if (entry.status === 'noTimetable') continue;
+      lookups[occurrence.key] = createLookup(occurrence, listAllDepartures(entry), now);
     }
     if (newLookups.length > 0) dispatch(lookupsFetched({ lookups, now }));
     return Object.keys(lookups).length === new Set(newLookups.map(({ key }) => key)).size;

@@ -1,4 +1,4 @@
-import { selectFavorites } from '../alerts/favoritesSlice.js';
+import { selectFavorites } from '../favorites/favoritesSlice.js';
 import { refreshEntitlement } from '../premium/billingThunks.js';
 import { selectEntitlement } from '../premium/entitlementSlice.js';
 import { refreshAlarmLookups } from './alarmLookupsSlice.js';

@@ -1,7 +1,7 @@
 import { BOARD_REFRESH_MS } from '../../config/constants.js';
+import { listAllDepartures } from '../../domain/departures.js';
 import { getRefreshDelayMs } from '../../utils/backoff.js';
 import { selectAlerts } from '../alerts/alertsSlice.js';
-import { selectFavorites } from '../alerts/favoritesSlice.js';
 import {
   appBackgrounded,
   appForegrounded,
@@ -12,7 +12,8 @@ import {
   storeOpened,
 } from '../appSlice.js';
 import { getDepartures } from '../boards/departuresApi.js';
-import { selectIsPremium } from '../premium/entitlementSlice.js';
+import { selectFavorites } from '../favorites/favoritesSlice.js';
+import { selectIsPremiumNow } from '../premium/entitlementSlice.js';
 import { selectLatestTrip } from '../trip/tripSlice.js';
 import {
   departuresObserved,
@@ -27,12 +28,11 @@ import { syncLockScreen } from './syncLockScreen.js';
 import { syncNotifications } from './syncNotifications.js';
 import { publishWidgets, refreshWidgets } from './widgetsSlice.js';
 
-const selectIsPremiumNow = (state) => selectIsPremium(state, selectNow(state));
 const selectIsStopAlertEnabled = (state) => selectDelivery(state).isStopAlertEnabled;
 const selectIsLockScreenEnabled = (state) => selectDelivery(state).isLockScreenEnabled;
 
 /** Returns a listener predicate that is true when any of the selectors' results has changed. */
-const whenChanged =
+const createChangePredicate =
   (...selectors) =>
   (_action, state, previousState) =>
     selectors.some((select) => select(state) !== select(previousState));
@@ -42,24 +42,23 @@ function addAlarmListeners(startListening) {
     matcher: getDepartures.matchFulfilled,
     effect({ payload }, { dispatch, getState, extra: { clock } }) {
       if (selectAlarms(getState()).length === 0) return;
-      dispatch(
-        departuresObserved({
-          departures: [...payload.departures, ...payload.nextDepartures],
-          now: clock.now(),
-        }),
-      );
+      dispatch(departuresObserved({ departures: listAllDepartures(payload), now: clock.now() }));
     },
   });
 
   let nextRefreshAt = 0;
   let failureCount = 0;
-  const hasNewNeeds = whenChanged(selectAlarms, selectIsPremiumNow, selectIsOnline);
+  const haveLookupInputsChanged = createChangePredicate(
+    selectAlarms,
+    selectIsPremiumNow,
+    selectIsOnline,
+  );
   startListening({
     predicate: (action, state, previousState) =>
       selectIsForeground(state) &&
       selectIsOnline(state) &&
       (appForegrounded.match(action) ||
-        hasNewNeeds(action, state, previousState) ||
+        haveLookupInputsChanged(action, state, previousState) ||
         (clockTicked.match(action) && selectNow(state) >= nextRefreshAt)),
     async effect(_action, { dispatch, extra: { clock } }) {
       const startedAt = clock.now();
@@ -83,7 +82,7 @@ function addAlarmListeners(startListening) {
 
 function addDeliveryListeners(startListening) {
   startListening({
-    predicate: whenChanged(
+    predicate: createChangePredicate(
       selectNow,
       selectIsPremiumNow,
       selectCanNotify,
@@ -97,7 +96,7 @@ function addDeliveryListeners(startListening) {
   });
 
   startListening({
-    predicate: whenChanged(
+    predicate: createChangePredicate(
       selectNow,
       selectIsPremiumNow,
       selectLatestTrip,
@@ -108,7 +107,7 @@ function addDeliveryListeners(startListening) {
 
   // Android's lock screen trip is a notification.
   startListening({
-    predicate: whenChanged(selectCanNotify),
+    predicate: createChangePredicate(selectCanNotify),
     effect: (_action, { dispatch }) => dispatch(syncLockScreen({ force: true })),
   });
 
@@ -136,12 +135,16 @@ function addDeliveryListeners(startListening) {
 }
 
 function addWidgetListeners(startListening) {
-  const hasNewSubject = whenChanged(selectIsPremiumNow, selectFavorites);
-  const hasNewWork = whenChanged(selectIsPremiumNow, selectFavorites, selectAlarms);
+  const haveWidgetInputsChanged = createChangePredicate(selectIsPremiumNow, selectFavorites);
+  const haveTaskInputsChanged = createChangePredicate(
+    selectIsPremiumNow,
+    selectFavorites,
+    selectAlarms,
+  );
 
   startListening({
     predicate: (action, ...states) =>
-      appForegrounded.match(action) || hasNewSubject(action, ...states),
+      appForegrounded.match(action) || haveWidgetInputsChanged(action, ...states),
     effect: (_action, { dispatch }) => dispatch(refreshWidgets()),
   });
 
@@ -153,7 +156,7 @@ function addWidgetListeners(startListening) {
 
   startListening({
     predicate: (action, ...states) =>
-      appForegrounded.match(action) || hasNewWork(action, ...states),
+      appForegrounded.match(action) || haveTaskInputsChanged(action, ...states),
     effect: (_action, { dispatch }) => dispatch(syncBackgroundTask()),
   });
 }

@@ -1,17 +1,15 @@
 import { findTriggerStop } from '../../domain/alarms/tripNotifications.js';
 import { selectNow } from '../appSlice.js';
-import { selectIsPremium } from '../premium/entitlementSlice.js';
+import { selectIsPremiumNow } from '../premium/entitlementSlice.js';
 import { selectFollowedTrip, selectTripProgress } from '../trip/tripSlice.js';
 import { selectCanNotify, selectDelivery } from './deliverySlice.js';
 
 export const selectIsStopAlertOn = (state) =>
-  selectIsPremium(state, selectNow(state)) &&
-  selectDelivery(state).isStopAlertEnabled &&
-  selectCanNotify(state);
+  selectIsPremiumNow(state) && selectDelivery(state).isStopAlertEnabled && selectCanNotify(state);
 
 export function selectIsLockScreenOn(state) {
   const { isLockScreenEnabled, isLockScreenBlocked } = selectDelivery(state);
-  return selectIsPremium(state, selectNow(state)) && isLockScreenEnabled && !isLockScreenBlocked;
+  return selectIsPremiumNow(state) && isLockScreenEnabled && !isLockScreenBlocked;
 }
 
 /** The sequence of the stop whose passing fires the stop alert; null when the alert is off. */

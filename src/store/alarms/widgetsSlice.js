@@ -1,18 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { HOUR_MS, MINUTE_MS } from '../../config/constants.js';
-import {
-  buildWidgetTimeline,
-  getWidgetFavorites,
-  WINDOW_MS,
-} from '../../domain/widgets/widgetTimeline.js';
-import { selectFavorites } from '../alerts/favoritesSlice.js';
+import { WINDOW_MS } from '../../domain/departures.js';
+import { buildWidgetTimeline, getWidgetFavorites } from '../../domain/widgets/widgetTimeline.js';
 import { departureSchema, fetchStopDepartures } from '../boards/departuresApi.js';
 import {
   refreshDepartures,
   selectEntriesByStopId,
   selectStopDepartures,
 } from '../boards/departuresSlice.js';
+import { selectFavorites } from '../favorites/favoritesSlice.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
 import { getStopCatalog } from '../stopCatalog.js';
 

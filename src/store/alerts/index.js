@@ -1,10 +1,9 @@
 import { appForegrounded } from '../appSlice.js';
 import { alertsSlice, persistedAlerts, refreshAlerts } from './alertsSlice.js';
-import { favoritesSlice, persistedFavorites } from './favoritesSlice.js';
 
-export const slices = [alertsSlice, favoritesSlice];
+export const slices = [alertsSlice];
 
-export const persistedSlices = [persistedAlerts, persistedFavorites];
+export const persistedSlices = [persistedAlerts];
 
 /** A push message only prompts a refresh. Polling covers a failed registration or refresh. */
 export function addListeners(startListening) {

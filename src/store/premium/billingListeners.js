@@ -1,7 +1,6 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import {
   appForegrounded,
-  connectionChanged,
+  hasReconnected,
   selectIsOnline,
   storeOpened,
   toastShown,
@@ -22,11 +21,10 @@ export function addBillingListeners(startListening) {
   });
 
   startListening({
-    matcher: isAnyOf(appForegrounded, connectionChanged),
-    effect(action, { dispatch, getState, getOriginalState }) {
-      const isDue = appForegrounded.match(action) || !selectIsOnline(getOriginalState());
-      if (isDue && selectIsOnline(getState())) dispatch(refreshEntitlement());
-    },
+    predicate: (action, state, previousState) =>
+      (appForegrounded.match(action) && selectIsOnline(state)) ||
+      hasReconnected(action, state, previousState),
+    effect: (_action, { dispatch }) => dispatch(refreshEntitlement()),
   });
 
   startListening({

@@ -4,6 +4,7 @@ import {
   isEntitledToPremium,
   isOutdatedLapse,
 } from '../../domain/premium/entitlement.js';
+import { selectNow } from '../appSlice.js';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -34,3 +35,6 @@ export const persistedEntitlement = {
 export const { entitlementConfirmed } = entitlementSlice.actions;
 
 export const { selectEntitlement, selectIsPremium } = entitlementSlice.selectors;
+
+/** selectIsPremium at the time of the last clock tick. */
+export const selectIsPremiumNow = (state) => selectIsPremium(state, selectNow(state));

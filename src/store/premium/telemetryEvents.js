@@ -1,6 +1,6 @@
 import { alarmSaved } from '../alarms/alarmsSlice.js';
-import { favoriteAdded } from '../alerts/favoritesSlice.js';
 import { appForegrounded, screenViewed } from '../appSlice.js';
+import { favoriteAdded } from '../favorites/favoritesSlice.js';
 import { shareCreated } from '../trip/shareSlice.js';
 import { tripStarted } from '../trip/tripSlice.js';
 import { subscriptionRestored, subscriptionStarted } from './billingThunks.js';

@@ -1,10 +1,4 @@
-import {
-  appForegrounded,
-  connectionChanged,
-  selectIsForeground,
-  selectIsOnline,
-  storeOpened,
-} from '../appSlice.js';
+import { appForegrounded, hasReconnected, selectIsForeground, storeOpened } from '../appSlice.js';
 import { REFRESH_CHECK_MS, refreshTrip, refreshTripIfDue } from './refreshTrip.js';
 import { shareCreated } from './shareSlice.js';
 import { deleteEndedShares } from './shareThunks.js';
@@ -15,9 +9,6 @@ const selectIsFollowing = (state) => selectFollowedTrip(state) !== null;
 
 const hasFollowingChanged = (action, state, previousState) =>
   storeOpened.match(action) || selectIsFollowing(state) !== selectIsFollowing(previousState);
-
-const hasReconnected = (action, state, previousState) =>
-  connectionChanged.match(action) && selectIsOnline(state) && !selectIsOnline(previousState);
 
 /** Thunk: runs the background task exactly while a trip is followed. */
 export const syncTripTask =

@@ -1,9 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { BACKOFF_DELAYS_MS } from '../../config/constants.js';
 import { TRIP_REFRESH_MS } from '../../config/trip.js';
+import { getRefreshDelayMs } from '../../utils/backoff.js';
 import { tripRefreshed, tripStarted } from './tripSlice.js';
 
-const NO_FAILURE = { error: null, refusalCount: 0 };
+const NO_FAILURE = { error: null, serverErrorCount: 0 };
 
 /** How the followed trip is being refreshed. It is not stored, so a restart refreshes at once. */
 export const tripRefreshSlice = createSlice({
@@ -16,7 +16,7 @@ export const tripRefreshSlice = createSlice({
     /** A network error does not back off: the signal returns at the end of the tunnel. */
     tripRefreshFailed(state, { payload: error }) {
       state.error = error;
-      state.refusalCount = error.kind === 'network' ? 0 : state.refusalCount + 1;
+      state.serverErrorCount = error.kind === 'network' ? 0 : state.serverErrorCount + 1;
     },
     /** Payload: 'stopped', or the result of services.tripTask.start. */
     tripTaskStatusChanged(state, { payload: taskStatus }) {
@@ -33,10 +33,8 @@ export const tripRefreshSlice = createSlice({
       })),
   selectors: {
     selectTripRefresh: (state) => state,
-    selectTripRefreshDelay: ({ refusalCount }) =>
-      refusalCount === 0
-        ? TRIP_REFRESH_MS
-        : BACKOFF_DELAYS_MS[Math.min(refusalCount, BACKOFF_DELAYS_MS.length) - 1],
+    selectTripRefreshDelay: ({ serverErrorCount }) =>
+      getRefreshDelayMs(TRIP_REFRESH_MS, serverErrorCount),
   },
 });
 

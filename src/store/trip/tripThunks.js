@@ -1,11 +1,12 @@
+import { getExpectedTime, listAllDepartures } from '../../domain/departures.js';
+import { getVehicleNoun } from '../../domain/stops/routeNames.js';
 import { getRecentDepartures, RECENT_WINDOW_MS } from '../../domain/trip/recentDepartures.js';
 import {
   chooseReplacementRide,
   getReplacementCandidates,
   getReplacementOrigin,
 } from '../../domain/trip/replacementRide.js';
-import { createTrip, getExpectedTime } from '../../domain/trip/tripState.js';
-import { getVehicleNoun } from '../../domain/trip/tripText.js';
+import { createTrip } from '../../domain/trip/tripState.js';
 import { formatClockTime } from '../../utils/chicagoTime.js';
 import { toastDismissed, toastShown } from '../appSlice.js';
 import { fetchStopDepartures } from '../boards/departuresApi.js';
@@ -101,14 +102,12 @@ export const findReplacementRide =
     const entriesByStopId = await dispatch(
       fetchStopDepartures([stopId], new Date(earliestTime).toISOString()),
     );
-    const { departures, nextDepartures } = entriesByStopId[stopId];
+    const departures = listAllDepartures(entriesByStopId[stopId]);
     const candidates = await Promise.all(
-      getReplacementCandidates([...departures, ...nextDepartures], trip, earliestTime).map(
-        async (departure) => ({
-          departure,
-          update: await dispatch(fetchTripUpdate(departure.tripId)),
-        }),
-      ),
+      getReplacementCandidates(departures, trip, earliestTime).map(async (departure) => ({
+        departure,
+        update: await dispatch(fetchTripUpdate(departure.tripId)),
+      })),
     );
     return chooseReplacementRide(candidates, trip.alightStopId);
   };

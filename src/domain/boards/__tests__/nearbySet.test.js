@@ -5,9 +5,9 @@ import {
   RIDER_POINT,
   STOPS,
 } from '../../../__tests__/support/testNetwork.js';
-import { getDistanceMeters } from '../../../utils/geometry.js';
+import { getDistanceMeters, isInRegion } from '../../../utils/geometry.js';
 import { createStopCatalog } from '../../stops/stopCatalog.js';
-import { findBoardStops, isInRegion } from '../nearbySet.js';
+import { findBoardStops } from '../nearbySet.js';
 
 function findStops(stops, filterFields) {
   const filter = {

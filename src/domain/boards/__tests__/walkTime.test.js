@@ -1,5 +1,6 @@
 import { getPointNorthOfRider, RIDER_POINT } from '../../../__tests__/support/testNetwork.js';
-import { formatMiles, formatWalk, getWalk, getWalkMinutes } from '../walkTime.js';
+import { formatMiles } from '../../../utils/text.js';
+import { formatWalk, getWalk, getWalkMinutes } from '../walkTime.js';
 
 test.each([
   [26, 1.3, 1],

@@ -6,7 +6,7 @@ import { selectTripRefresh } from '../../store/trip/tripRefreshSlice.js';
 import Notice from '../common/Notice.js';
 
 /** Says that the trip will not refresh in the background, and offers the setting. */
-const BackgroundRefreshNotice = () => {
+const TripTaskNotice = () => {
   const dispatch = useDispatch();
   const { links, location } = useServices();
   const { taskStatus } = useSelector(selectTripRefresh);
@@ -29,4 +29,4 @@ const BackgroundRefreshNotice = () => {
   );
 };
 
-export default BackgroundRefreshNotice;
+export default TripTaskNotice;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme.js';
 import { useStopCatalog } from '../../hooks/useStopCatalog.js';
-import RouteBadge from '../common/RouteBadge.js';
+import RouteBadge from './RouteBadge.js';
 
 const RouteBadgeList = ({ routeIds }) => {
   const catalog = useStopCatalog();

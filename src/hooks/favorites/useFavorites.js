@@ -7,7 +7,7 @@ import {
   favoriteRemoved,
   removeFavorite,
   selectFavorites,
-} from '../../store/alerts/favoritesSlice.js';
+} from '../../store/favorites/favoritesSlice.js';
 import { useIsPremium } from '../premium/useIsPremium.js';
 import { useStopCatalog } from '../useStopCatalog.js';
 
