@@ -37,8 +37,11 @@ const DesktopPage = () => {
   const hasThirdColumn = width >= THREE_COLUMN_MIN_WIDTH;
 
   useEffect(() => {
-    preview?.services.display.state.set({ fontScale: display.fontScale });
-  }, [preview, display.fontScale]);
+    preview?.services.display.state.set({
+      colorScheme: display.colorScheme,
+      fontScale: display.fontScale,
+    });
+  }, [preview, display.colorScheme, display.fontScale]);
 
   const surfaces = preview && (
     <>

@@ -2,14 +2,15 @@ import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Plane from 'lucide-react-native/icons/plane';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useSyncExternalStore } from 'react';
-import { StyleSheet, Text, useColorScheme, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, FONTS, RADII, SPACING } from '../../src/config/theme.js';
 import { selectIsOnline, selectNow } from '../../src/store/appSlice.js';
 import { formatClockTime } from '../../src/utils/chicagoTime.js';
 
 /** Draws the status bar and the home bar over the app, so that content under them shows up. */
-const SystemBars = ({ preview: { store }, insets }) => {
-  const color = COLORS[useColorScheme()].text;
+const SystemBars = ({ preview: { services, store }, insets }) => {
+  const { subscribe, getColorScheme } = services.display;
+  const color = COLORS[useSyncExternalStore(subscribe, getColorScheme)].text;
   const now = useSyncExternalStore(store.subscribe, () => selectNow(store.getState()));
   const isOnline = useSyncExternalStore(store.subscribe, () => selectIsOnline(store.getState()));
   const ConnectionIcon = isOnline ? Wifi : Plane;

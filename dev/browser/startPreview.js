@@ -10,6 +10,13 @@ function readOptions() {
   return { serverUrl, ...window.previewOptions, ...query };
 }
 
+function followBrowserColorScheme(display) {
+  const darkQuery = window.matchMedia('(prefers-color-scheme: dark)');
+  const applyQuery = () => display.state.set({ colorScheme: darkQuery.matches ? 'dark' : 'light' });
+  darkQuery.addEventListener('change', applyQuery);
+  applyQuery();
+}
+
 /** Creates the preview, and hands it to Playwright and to the desktop page around the frame. */
 export async function startPreview() {
   const { serverUrl, fontScale, fakes, settings } = readOptions();
@@ -20,6 +27,7 @@ export async function startPreview() {
     createPlatformServices: (bundledData) => ({ map: createBrowserMap(bundledData) }),
     restartApp: () => window.location.reload(),
   });
+  followBrowserColorScheme(preview.services.display);
   if (fontScale) preview.services.display.state.set({ fontScale: Number(fontScale) });
 
   window.preview = preview;

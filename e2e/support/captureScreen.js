@@ -32,18 +32,9 @@ function getVariantNames() {
   throw new RangeError(`SCREENSHOT_VARIANTS: "${unknownName}" is not in ${Object.keys(VARIANTS)}`);
 }
 
-/** Uses an observer, because Playwright's clock replaces requestAnimationFrame. */
-const waitForFrame = (page) =>
-  page.evaluate(
-    () => new Promise((resolve) => new ResizeObserver(() => resolve()).observe(document.body)),
-  );
-
 async function applyVariant(device, { size: { width, height }, colorScheme, fontScale }) {
-  await device.page.emulateMedia({ colorScheme });
-  // Chromium drops the change event if a render reads the color scheme before the next frame.
-  await waitForFrame(device.page);
   await device.page.setViewportSize({ width, height });
-  await device.setFake('display', { fontScale });
+  await device.setFake('display', { colorScheme, fontScale });
 }
 
 /** Returns the first frame that equals the one before it, when animations and tiles have settled. */

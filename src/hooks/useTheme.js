@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COLORS, LARGE_TEXT_FONT_SCALE, MAX_FONT_SCALE } from '../config/theme.js';
 
 export const ThemeContext = createContext(null);
@@ -8,9 +8,9 @@ export const ThemeContext = createContext(null);
 /** Returns { colors, isDark, fontScale, isLargeText, scaleIcon }. */
 export const useTheme = () => useContext(ThemeContext);
 
-/** Builds the theme from the system's color scheme and the font scale of services.display. */
+/** Builds the theme from the color scheme and font scale of services.display. */
 export function useSystemTheme(display) {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useSyncExternalStore(display.subscribe, display.getColorScheme) === 'dark';
   const systemFontScale = useSyncExternalStore(display.subscribe, display.getFontScale);
 
   return useMemo(() => {

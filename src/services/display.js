@@ -1,9 +1,13 @@
-import { Dimensions, PixelRatio } from 'react-native';
+import { Appearance, Dimensions, PixelRatio } from 'react-native';
 
 export const createDisplay = () => ({
+  getColorScheme: () => Appearance.getColorScheme(),
   getFontScale: () => PixelRatio.getFontScale(),
   subscribe(listener) {
-    const subscription = Dimensions.addEventListener('change', listener);
-    return () => subscription.remove();
+    const subscriptions = [
+      Appearance.addChangeListener(listener),
+      Dimensions.addEventListener('change', listener),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 });
