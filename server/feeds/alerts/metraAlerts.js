@@ -83,8 +83,8 @@ function reportsOutage({ effect, header, body }) {
 }
 
 /**
- * Attaches a notice about a station to the one in its header; its description names alternatives.
- * A notice about step-free access becomes that station's outage. With no match, nothing changes.
+ * Attaches a notice about a station to those in its header; its description names alternatives.
+ * A notice about step-free access becomes their outage. With no match, nothing changes.
  */
 function attachStation(alert, timetable) {
   const { effect, header, routeIds } = alert;

@@ -9,14 +9,16 @@ const COMMON_WORD_NAMES =
   /\b(central|main|national|prairie|state|union|western) (?:station|street|st|avenue|ave)\b/g;
 const GENERIC_WORDS = /\b(?:station|street|st|avenue|ave|road|rd)\b/g;
 
-// These two match the output of normalizeWords.
+// These match the output of normalizeWords.
 const ALTERNATIVE_PATTERN = /(?<= )(?:use|shuttles?|alternat\w+) /;
 const SPAN_PATTERN = / (?:from|between)( .+? )(?:to|through|and)( .+)/;
+const CONJUNCTION_PATTERN = /^ (?:(?:elevators?|ramps?|platforms?) )?and (?:at )?(?:the )?$/;
 
 /** Returns the significant words of a text, with a space on both sides of each. */
 function normalizeWords(text) {
   const words = text
     .toLowerCase()
+    .replaceAll('&', ' and ')
     .replace(/[^a-z0-9]+/g, ' ')
     .replace(COMMON_WORD_NAMES, '$1_')
     .replace(GENERIC_WORDS, '');
@@ -35,10 +37,10 @@ const compareMatches = (a, b) =>
   a.index - b.index || b.words.length - a.words.length || a.isPartial - b.isPartial;
 
 /**
- * Returns the id of the first of `stations` that the normalized `text` names, or null when it names
- * none or two match equally. A direction ("Kenosha-bound") does not count.
+ * Returns { stopId, index, words } for the first of `stations` that the normalized `text` names, or
+ * null when it names none or two match equally. A direction ("Kenosha-bound") does not count.
  */
-function findFirstStationId(stations, text) {
+function findFirstMatch(stations, text) {
   const matches = stations
     .flatMap((station) =>
       getNames(station).map((name) => ({
@@ -54,7 +56,23 @@ function findFirstStationId(stations, text) {
   const isAmbiguous = matches.some(
     (match) => match.stopId !== best.stopId && compareMatches(match, best) === 0,
   );
-  return isAmbiguous ? null : best.stopId;
+  return isAmbiguous ? null : best;
+}
+
+/**
+ * Returns the ids of the stations that continue a list after previousMatch, as in "A, B and C".
+ * Commas are gone from `text`, so adjacent names count only when an "and" follows them.
+ */
+function findListedStationIds(stations, text, previousMatch) {
+  // The space after a name is also the one before the next word.
+  const rest = text.slice(previousMatch.index + previousMatch.words.length - 1);
+  const match = findFirstMatch(stations, rest);
+  if (!match) return [];
+
+  const laterIds = findListedStationIds(stations, rest, match);
+  const followsConjunction = CONJUNCTION_PATTERN.test(rest.slice(0, match.index + 1));
+  const isListed = followsConjunction || (match.index === 0 && laterIds.length > 0);
+  return isListed ? [match.stopId, ...laterIds] : [];
 }
 
 /** Returns the two ids and every station at which some pattern stops between them. */
@@ -67,19 +85,21 @@ function listStationIdsBetween(patterns, firstId, lastId) {
 }
 
 /**
- * Returns the ids of the stations of routeIds that `header` is about: the first that it names, or a
- * whole span that starts there ("from 47th to 18th"). A suggested alternative does not count.
+ * Returns the ids of the stations of routeIds that `header` is about: the first that it names, and
+ * the span ("from 47th to 18th") or list that starts there. A suggested alternative does not count.
  */
 export function findNamedStationIds(timetable, header, routeIds) {
   const patterns =
     routeIds.length > 0 ? routeIds.flatMap(timetable.getRoutePatterns) : timetable.patterns;
   const stations = [...new Set(patterns.flatMap(({ stopIds }) => stopIds))].map(timetable.getStop);
   const [subject] = normalizeWords(header).split(ALTERNATIVE_PATTERN);
-  const firstId = findFirstStationId(stations, subject);
-  if (!firstId) return [];
+  const firstMatch = findFirstMatch(stations, subject);
+  if (!firstMatch) return [];
 
+  const firstId = firstMatch.stopId;
   const [, startText = '', endText = ''] = subject.match(SPAN_PATTERN) ?? [];
-  const lastId = findFirstStationId(stations, endText);
-  const isSpan = lastId !== null && findFirstStationId(stations, startText) === firstId;
-  return isSpan ? listStationIdsBetween(patterns, firstId, lastId) : [firstId];
+  const lastId = findFirstMatch(stations, endText)?.stopId;
+  const isSpan = lastId && findFirstMatch(stations, startText)?.stopId === firstId;
+  if (isSpan) return listStationIdsBetween(patterns, firstId, lastId);
+  return [...new Set([firstId, ...findListedStationIds(stations, subject, firstMatch)])];
 }

@@ -62,6 +62,9 @@ test.each([
   ['Lake Forest elevator out, use Ravinia', 'metra:LKFOREST'],
   ['Elevator from street to platform out at Ravinia', 'metra:RAVINIA'],
   ['Ravinia ramp closed for trains from Kenosha to Evanston', 'metra:RAVINIA'],
+  ['Ravinia ramp closed for trains to Kenosha and Evanston', 'metra:RAVINIA'],
+  ['Ravinia ramp and elevator closed, use Kenosha and Evanston', 'metra:RAVINIA'],
+  ['Ravinia ramp closed and Evanston is the nearest accessible stop', 'metra:RAVINIA'],
   ['Ravinia ramp closed, shuttle from Ravinia to Evanston', 'metra:RAVINIA'],
 ])('"%s" is an outage at %s', (header, expectedStopId) => {
   expect(parseAlert({ header }).stopIds).toEqual([expectedStopId]);
@@ -76,6 +79,16 @@ test.each([
     'metra:RAVINIA',
     'metra:RAVINIAPARK',
   ]);
+});
+
+test.each([
+  ['Ravinia and Evanston elevators out', ['RAVINIA', 'EVANSTON']],
+  ['Elevators out at Kenosha Station & at Ravinia Park', ['KENOSHA', 'RAVINIAPARK']],
+  ['Kenosha elevator and Main St. ramp closed', ['KENOSHA', 'MAINST']],
+  ['Ramps closed at Kenosha, Ravinia, and Davis Street', ['KENOSHA', 'RAVINIA', 'EVANSTON']],
+  ['Kenosha and Ravinia ramps closed, use Lake Forest', ['KENOSHA', 'RAVINIA']],
+])('"%s" is an outage at each listed station', (header, expectedCodes) => {
+  expect(parseAlert({ header }).stopIds).toEqual(expectedCodes.map((code) => `metra:${code}`));
 });
 
 test.each([
