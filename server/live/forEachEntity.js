@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { decodeEntity } from '../feeds/realtimeFeed.js';
 
-const ENTITIES_PER_BATCH = 100;
+const ENTITIES_PER_BATCH = 25;
 
 /** Decodes and visits a feed's entities in batches, between which requests are served. */
 export async function forEachEntity(encodedEntities, visit) {
