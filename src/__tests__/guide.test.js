@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../config/constants.js';
 import { TUTORIAL_PAGES } from '../data/guide/tutorials.js';
 import { pressControl } from './support/controls.js';
 import { createDeparture, getTimeAfterStart } from './support/records.js';
-import { advanceTime, renderApp } from './support/renderApp.js';
+import { advanceTime, disconnectNetwork, renderApp } from './support/renderApp.js';
 import { createDeparturesHandler } from './support/testApi.js';
 import { getPointNorthOfRider } from './support/testNetwork.js';
 
@@ -13,8 +13,6 @@ async function openGuidePage(name, options) {
   await pressControl('button', name);
   return app;
 }
-
-const disconnectNetwork = (services) => services.network.state.set({ isOnline: false });
 
 describe('offline', () => {
   test.each([
@@ -54,6 +52,16 @@ test.each([1, 2])(
     ).toBeOnTheScreen();
   },
 );
+
+test('the times in a tutorial’s picture are not buttons', async () => {
+  await openGuidePage(/^Tutorials/);
+
+  await pressControl('button', /^Reading the board/);
+
+  expect(
+    screen.queryByRole('button', { name: /^Red Line to Howard/, includeHiddenElements: true }),
+  ).toBeNull();
+});
 
 test('a phone number in the guide starts a call', async () => {
   const { services } = await openGuidePage(/^Fares/);

@@ -5,8 +5,8 @@ import { useHolidayTripIds } from '../../hooks/holiday/useHolidayVehicles.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import TimeChip from './TimeChip.js';
 
-/** A row's TimeChip, which opens the Alighting picker. */
-const DepartureChip = ({ time, route, showsClock }) => {
+/** A row's TimeChip, which opens the Alighting picker unless isReadOnly. */
+const DepartureChip = ({ time, route, showsClock, isReadOnly }) => {
   const openDeparture = useOpenDeparture();
   const { isLargeText } = useTheme();
   const { departure } = time;
@@ -20,7 +20,7 @@ const DepartureChip = ({ time, route, showsClock }) => {
       showsClock={showsClock}
       isWide={isLargeText}
       isHoliday={isHoliday}
-      onPress={() => openDeparture(departure)}
+      onPress={isReadOnly ? undefined : () => openDeparture(departure)}
     />
   );
 };

@@ -12,7 +12,13 @@ const DepartureRow = ({ row, board, isExpanded }) => {
   const showsClock = route.mode === 'commuter' || board.isTransfer;
   const renderChips = (times) =>
     times.map((time) => (
-      <DepartureChip key={time.key} time={time} route={route} showsClock={showsClock} />
+      <DepartureChip
+        key={time.key}
+        time={time}
+        route={route}
+        showsClock={showsClock}
+        isReadOnly={board.isReadOnly}
+      />
     ));
   const isListed = isExpanded && row.allTimes.length > row.times.length;
 

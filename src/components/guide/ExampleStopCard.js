@@ -18,7 +18,7 @@ const ExampleStopCard = ({ stop, walk, departures }) => {
   return (
     <Card isList>
       <StopHeading board={board} />
-      <DepartureRows board={board} />
+      <DepartureRows board={{ ...board, isReadOnly: true }} />
     </Card>
   );
 };

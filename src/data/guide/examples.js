@@ -5,7 +5,6 @@ export const EXAMPLE_NOW = Date.parse('2027-01-11T14:12:00Z');
 
 const getExampleTime = (minutes) => new Date(EXAMPLE_NOW + minutes * MINUTE_MS).toISOString();
 
-/** Without a tripId, a departure is not a button. */
 const createDepartures = (routeId, headsign, minutesList, fields) =>
   minutesList.map((minutes) => ({
     tripId: null,
