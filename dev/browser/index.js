@@ -4,6 +4,7 @@ import PanelTheme from '../panel/PanelTheme.js';
 import PreviewLoader from '../preview/PreviewLoader.js';
 import DesktopPage from './DesktopPage.js';
 import { ignoreClicksAfterDrag } from './ignoreClicksAfterDrag.js';
+import { lockClippedViews } from './lockClippedViews.js';
 import PhoneScreen from './PhoneScreen.js';
 import { startPreview } from './startPreview.js';
 
@@ -20,6 +21,7 @@ function registerDesktopPage() {
 
 function registerPhoneScreen() {
   ignoreClicksAfterDrag();
+  lockClippedViews();
   const pendingPreview = startPreview();
   registerRootComponent(() => (
     <PreviewLoader pendingPreview={pendingPreview}>
