@@ -1,6 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices.js';
+import { locationRetried } from '../../store/boards/locationTracking.js';
 import { syncTripTask } from '../../store/trip/tripListeners.js';
 import { selectTripRefresh } from '../../store/trip/tripRefreshSlice.js';
 import Notice from '../common/Notice.js';
@@ -16,6 +17,7 @@ const TripTaskNotice = () => {
     const { status } = await location.getPermission();
     if (status === 'blocked' || status === 'granted') return links.openSettings();
     await location.requestPermission();
+    dispatch(locationRetried());
     return dispatch(syncTripTask());
   }
 
