@@ -1,56 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
 import { BOARD_REFRESH_MS, MINUTE_MS } from '../config/constants.js';
-import { pressControl } from './support/controls.js';
-import { createFavoriteAction, getListedStopNames } from './support/favorites.js';
-import { createAlert, createDeparture, getTimeAfterStart } from './support/records.js';
-import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
-import { createDeparturesHandler, createHttpError } from './support/testApi.js';
+import { DELAY, DETOUR_TEXT, OUTAGE, renderAlerts } from './support/alertApp.js';
+import { pressButton, pressControl, queryButton } from './support/controls.js';
+import { createFavoriteAction } from './support/favorites.js';
+import { createAlert, getTimeAfterStart } from './support/records.js';
+import {
+  advanceTime,
+  disconnectNetwork,
+  flushEffects,
+  openLink,
+  renderApp,
+  restartApp,
+} from './support/renderApp.js';
+import { createFailingHandler } from './support/testApi.js';
 import { STOPS } from './support/testNetwork.js';
-import { pressButton, renderFollowTrip } from './support/tripApp.js';
-
-const DETOUR_TEXT = '22 detour at Clark & Addison';
-
-const DELAY = createAlert({
-  id: 'cta:delay',
-  effect: 'delay',
-  header: 'Delays at Belmont',
-  routeIds: ['cta:Red'],
-  activeFrom: getTimeAfterStart(-5),
-});
-
-const OUTAGE = createAlert({
-  id: 'cta:outage',
-  effect: 'elevator_outage',
-  header: 'Elevator at Belmont Out of Service',
-  body: 'The Loop-bound platform elevator is out of service.',
-  routeIds: [],
-  stopIds: [STOPS.belmont.id],
-});
-
-const DEPARTURES = [
-  ...[6, 12, 18, 24].map((inMinutes) => createDeparture({ inMinutes })),
-  createDeparture({ stopId: STOPS.clarkBus.id, routeId: 'cta:22', headsign: 'Harrison' }),
-];
-
-const renderAlerts = (alerts, options) =>
-  renderApp({
-    handlers: {
-      'GET /v1/departures': createDeparturesHandler(DEPARTURES),
-      'GET /v1/alerts': () => ({ alerts }),
-    },
-    ...options,
-  });
 
 function setAlertsResponse({ services }, handler) {
   services.api.handlers['GET /v1/alerts'] = handler;
 }
-
-function throwServerError() {
-  throw createHttpError(500);
-}
-
-const queryButton = (name) => screen.queryByRole('button', { name });
-const goOffline = (services) => services.network.state.set({ isOnline: false });
 
 describe('the board’s banner', () => {
   test('shows the newest disruption and counts the others on the board', async () => {
@@ -74,7 +41,7 @@ describe('the board’s banner', () => {
 
   test('stays after a failed poll and goes when its alert ends', async () => {
     const app = await renderAlerts([createAlert({ activeTo: getTimeAfterStart(1) })]);
-    setAlertsResponse(app, throwServerError);
+    setAlertsResponse(app, createFailingHandler(500));
 
     await advanceTime(BOARD_REFRESH_MS);
     expect(queryButton(DETOUR_TEXT)).toBeOnTheScreen();
@@ -84,7 +51,7 @@ describe('the board’s banner', () => {
   });
 
   test('is restored on a cold start with no network', async () => {
-    await restartApp(await renderAlerts([createAlert()]), goOffline);
+    await restartApp(await renderAlerts([createAlert()]), disconnectNetwork);
 
     expect(queryButton(DETOUR_TEXT)).toBeOnTheScreen();
   });
@@ -150,7 +117,7 @@ describe('the list', () => {
   });
 
   test('a failed first load offers a retry', async () => {
-    const app = await renderApp({ handlers: { 'GET /v1/alerts': throwServerError } });
+    const app = await renderApp({ handlers: { 'GET /v1/alerts': createFailingHandler(500) } });
     await openLink(app, 'catch312://alerts');
     expect(screen.getByText('Couldn’t load alerts')).toBeOnTheScreen();
     setAlertsResponse(app, () => ({ alerts: [] }));
@@ -162,7 +129,7 @@ describe('the list', () => {
 
   test('offline, it gives the time of the last update', async () => {
     const app = await renderAlerts([createAlert()]);
-    act(() => goOffline(app.services));
+    act(() => disconnectNetwork(app.services));
     await advanceTime(MINUTE_MS);
 
     await openLink(app, 'catch312://alerts');
@@ -235,96 +202,5 @@ describe('Alert Detail', () => {
     await pressButton('Open on CTA’s website');
 
     expect(services.links.state.get().openedUrls).toEqual(['https://example.com/alert']);
-  });
-});
-
-describe('Stop Detail', () => {
-  async function renderStop(stopId, alerts = []) {
-    await openLink(await renderAlerts(alerts), `catch312://stop/${stopId}`);
-  }
-
-  test('expands to every departure', async () => {
-    await renderStop(STOPS.belmont.id);
-
-    await pressButton('Show all times');
-
-    expect(
-      screen.getAllByRole('button', { name: /^Red Line to 95th.*minutes, live/ }),
-    ).toHaveLength(4);
-  });
-
-  test('lists the stops within 400 m, stations first, with their departures', async () => {
-    await renderStop(STOPS.belmont.id);
-
-    expect(getListedStopNames()).toEqual(['Sheridan', 'Clark & Belmont', 'Belmont & Halsted']);
-    expect(queryButton(/^22 bus to Harrison, 10 minutes/)).toBeOnTheScreen();
-  });
-
-  test('an outage names its platform and the nearest working stations', async () => {
-    await renderStop(STOPS.belmont.id, [OUTAGE]);
-
-    expect(
-      queryButton(
-        /^Elevator out to the Loop-bound platform.\s+Nearest working: Fullerton, Clark\/Division$/,
-      ),
-    ).toBeOnTheScreen();
-  });
-
-  test('another station of the line does not show the outage', async () => {
-    await renderStop(STOPS.fullerton.id, [OUTAGE]);
-
-    expect(screen.queryByText(/Elevator out/)).toBeNull();
-  });
-
-  test('shows the stop’s own disruptions and notices only', async () => {
-    const notice = createAlert({ id: 'cta:note', effect: 'other', header: 'Stop moved' });
-
-    await renderStop(STOPS.clarkBus.id, [createAlert(), notice, DELAY]);
-
-    expect(queryButton(DETOUR_TEXT)).toBeOnTheScreen();
-    expect(queryButton('Stop moved, 22 bus')).toBeOnTheScreen();
-    expect(queryButton(/^Red Line delays/)).toBeNull();
-  });
-
-  test('a step-free station warns when its elevator status is not known', async () => {
-    const app = await renderApp({ handlers: { 'GET /v1/alerts': throwServerError } });
-
-    await openLink(app, `catch312://stop/${STOPS.belmont.id}`);
-
-    expect(screen.getByText('Elevator status may be out of date.')).toBeOnTheScreen();
-  });
-
-  test('opened from a followed trip, it colors departures from the arrival there', async () => {
-    const connections = [11, 13, 20].map((inMinutes) =>
-      createDeparture({
-        inMinutes,
-        stopId: STOPS.fullerton.id,
-        routeId: 'cta:Brn',
-        headsign: 'Loop',
-      }),
-    );
-    await renderFollowTrip({
-      handlers: { 'GET /v1/departures': createDeparturesHandler(connections) },
-    });
-
-    await pressButton(/^Fullerton/);
-    await pressButton('Show all times');
-
-    expect(screen.getByText('You reach Fullerton at 8:24.')).toBeOnTheScreen();
-    expect(queryButton(/^Brown Line to Loop, 11 minutes, live, too late/)).toBeOnTheScreen();
-    expect(queryButton(/^Brown Line to Loop, 13 minutes, live, tight/)).toBeOnTheScreen();
-    expect(queryButton(/^Brown Line to Loop, 20 minutes, live, comfortable/)).toBeOnTheScreen();
-  });
-
-  test('a Metra station gives its fare zone', async () => {
-    await renderStop(STOPS.ogilvie.id);
-
-    expect(screen.getByText(/^Zone 1/)).toBeOnTheScreen();
-  });
-
-  test('a link to an unknown stop offers a search', async () => {
-    await renderStop('cta:0');
-
-    expect(queryButton('Search stops')).toBeOnTheScreen();
   });
 });

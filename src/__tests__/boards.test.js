@@ -9,13 +9,16 @@ import {
   getStopNames,
   NEARBY_DEPARTURES,
   renderBoard,
-  setFakeState,
 } from './support/boardApp.js';
 import { pressControl } from './support/controls.js';
 import { createDeparture } from './support/records.js';
-import { advanceTime, restartApp } from './support/renderApp.js';
+import { advanceTime, restartApp, setFakeState } from './support/renderApp.js';
 import { createTrain } from './support/stopBoards.js';
-import { createDeparturesHandler, createHttpError } from './support/testApi.js';
+import {
+  createDeparturesHandler,
+  createFailingHandler,
+  createHttpError,
+} from './support/testApi.js';
 import { STOPS } from './support/testNetwork.js';
 
 const HOWARD_LABEL = 'Red Line to Howard, 12 minutes, live, comfortable';
@@ -27,10 +30,6 @@ const createFeedStatuses = (cta) => ({
 function setDeparturesHandler({ services }, handler) {
   services.api.handlers[DEPARTURES_ROUTE] = handler;
 }
-
-const createFailingHandler = (status) => () => {
-  throw createHttpError(status);
-};
 
 describe('refresh', () => {
   test('runs every 30 s', async () => {

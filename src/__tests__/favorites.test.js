@@ -1,14 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectFavorites } from '../store/favorites/favoritesSlice.js';
 import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
-import { PREMIUM_ACTION } from './support/alarmRecords.js';
-import { pressControl } from './support/controls.js';
+import { pressButton, pressControl } from './support/controls.js';
 import { createFavoriteAction, getFavoriteNames, getListedStopNames } from './support/favorites.js';
+import { PREMIUM_ACTION } from './support/premium.js';
 import { createDeparture } from './support/records.js';
 import { flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
 import { createDeparturesHandler } from './support/testApi.js';
 import { createStop, STOPS } from './support/testNetwork.js';
-import { pressButton } from './support/tripApp.js';
 
 const { belmont, clarkBus, fullerton, grand, lake, ogilvie, sheridan } = STOPS;
 

@@ -1,12 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../config/constants.js';
+import { selectOriginPoint } from '../store/boards/locationSlice.js';
 import { tripStarted } from '../store/trip/tripSlice.js';
+import { pressButton } from './support/controls.js';
 import { createAlert, createDeparture, getTimeAfterStart } from './support/records.js';
 import { advanceTime, openLink, renderApp, restartApp } from './support/renderApp.js';
 import { createDeparturesHandler, createHttpError } from './support/testApi.js';
-import { STOPS } from './support/testNetwork.js';
-import { getLatestTrip, getStopRows, pressButton, renderFollowTrip } from './support/tripApp.js';
+import { RIDER_POINT, STOPS } from './support/testNetwork.js';
+import { getLatestTrip, getStopRows, renderFollowTrip } from './support/tripApp.js';
 import {
   createFollowedTrip,
   createTripHandlers,
@@ -293,5 +295,18 @@ describe('Follow Trip', () => {
     await pressButton('Turn on');
 
     expect(screen.queryByText(/updates pause/)).toBeNull();
+  });
+
+  test('location that is allowed from the notice also reaches the boards', async () => {
+    const { store } = await renderFollowTrip({
+      prepare({ location, tripTask }) {
+        location.state.set({ permission: 'denied', promptAnswer: 'granted' });
+        tripTask.state.set({ startResult: 'needsPermission' });
+      },
+    });
+
+    await pressButton('Turn on');
+
+    expect(selectOriginPoint(store.getState())).toEqual(RIDER_POINT);
   });
 });

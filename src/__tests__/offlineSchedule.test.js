@@ -5,6 +5,7 @@ import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
 import { renderBoard } from './support/boardApp.js';
 import { pressControl } from './support/controls.js';
 import { createOfflineSchedule } from './support/offlineSchedule.js';
+import { PREMIUM_ACTION } from './support/premium.js';
 import { restartApp } from './support/renderApp.js';
 import { createHttpError } from './support/testApi.js';
 
@@ -19,7 +20,7 @@ async function openScheduleScreen() {
 async function downloadSchedule(handler = () => createOfflineSchedule()) {
   const app = await renderBoard({
     handlers: { [SCHEDULE_ROUTE]: handler },
-    actions: [entitlementConfirmed({ tier: 'premium', expiresAt: '2099-01-01T00:00:00.000Z' })],
+    actions: [PREMIUM_ACTION],
   });
   await app.services.secureStorage.setItem(RECOVERY_CODE_KEY, 'CODE');
   await openScheduleScreen();

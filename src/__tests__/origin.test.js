@@ -9,10 +9,9 @@ import {
   getDepartureRequests,
   getStopNames,
   renderBoard,
-  setFakeState,
 } from './support/boardApp.js';
 import { pressControl } from './support/controls.js';
-import { advanceTime, flushEffects, restartApp } from './support/renderApp.js';
+import { advanceTime, flushEffects, restartApp, setFakeState } from './support/renderApp.js';
 import { getPointNorthOfRider, RIDER_POINT, STOPS } from './support/testNetwork.js';
 
 async function searchFor(query) {

@@ -3,7 +3,14 @@ import { DAY_MS, SECOND_MS } from '../config/constants.js';
 import { entitlementConfirmed, selectIsPremium } from '../store/premium/entitlementSlice.js';
 import { pressControl } from './support/controls.js';
 import { createEntitlementServer, RECOVERY_CODE } from './support/entitlementServer.js';
-import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
+import {
+  advanceTime,
+  flushEffects,
+  openLink,
+  renderApp,
+  restartApp,
+  setFakeState,
+} from './support/renderApp.js';
 import { createHttpError } from './support/testApi.js';
 
 const SUBSCRIBE = 'Subscribe for $2.99 a month';
@@ -13,10 +20,7 @@ let app;
 
 const isPremium = () => selectIsPremium(app.store.getState(), Date.now());
 
-async function setBilling(changes) {
-  act(() => app.services.billing.state.set(changes));
-  await flushEffects();
-}
+const setBilling = (changes) => setFakeState(app, 'billing', changes);
 
 async function openPremium(billingState) {
   server = createEntitlementServer();

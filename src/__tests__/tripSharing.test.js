@@ -1,17 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../config/constants.js';
-import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
+import { pressButton } from './support/controls.js';
+import { PREMIUM_ACTION } from './support/premium.js';
 import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
 import { createHttpError } from './support/testApi.js';
 import { STOPS } from './support/testNetwork.js';
-import { getLatestTrip, getRequests, pressButton, renderFollowTrip } from './support/tripApp.js';
+import { getLatestTrip, getRequests, renderFollowTrip } from './support/tripApp.js';
 import { createTripHandlers, TRIP_ID } from './support/tripRecords.js';
 
 const CODE = '7K2M9XQ4';
 const SECRET = 'creator-secret';
 const SHARE = { tripId: TRIP_ID, alightStopId: STOPS.chicago.id, alightSequence: 6 };
-const PREMIUM = entitlementConfirmed({ tier: 'premium', expiresAt: '2099-01-01T00:00:00.000Z' });
 
 const rejectUnknownShare = () => Promise.reject(createHttpError(404, 'share_not_found'));
 
@@ -22,7 +22,7 @@ const SHARE_HANDLERS = {
 };
 
 async function renderSharingTrip(trip) {
-  const app = await renderFollowTrip({ trip, handlers: SHARE_HANDLERS, actions: [PREMIUM] });
+  const app = await renderFollowTrip({ trip, handlers: SHARE_HANDLERS, actions: [PREMIUM_ACTION] });
   await pressButton('Share trip');
   return app;
 }
@@ -113,7 +113,7 @@ describe('the creator', () => {
     const handlers = {
       'POST /v1/shares': () => Promise.reject(createHttpError(503, 'database_unavailable')),
     };
-    await renderFollowTrip({ handlers, actions: [PREMIUM] });
+    await renderFollowTrip({ handlers, actions: [PREMIUM_ACTION] });
 
     await pressButton('Share trip');
 

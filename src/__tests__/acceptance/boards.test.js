@@ -1,18 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../config/constants.js';
 import { TEXT_VARIANTS } from '../../config/theme.js';
-import { entitlementConfirmed } from '../../store/premium/entitlementSlice.js';
 import {
   getBoardLabels,
   getStopNames,
   NEARBY_DEPARTURES,
   renderBoard,
-  setFakeState,
 } from '../support/boardApp.js';
 import { pressControl } from '../support/controls.js';
 import { createOfflineSchedule } from '../support/offlineSchedule.js';
+import { PREMIUM_ACTION } from '../support/premium.js';
 import { createDeparture } from '../support/records.js';
-import { advanceTime, restartApp } from '../support/renderApp.js';
+import { advanceTime, restartApp, setFakeState } from '../support/renderApp.js';
 import { STOPS } from '../support/testNetwork.js';
 
 test('acceptance check 1: a fresh install shows departures by stop and sends only stop ids', async () => {
@@ -83,7 +82,7 @@ test('acceptance check 3: the earliest sort orders by time, and catchable only r
 test('acceptance check 10: in airplane mode an L station shows the offline schedule, marked scheduled', async () => {
   const app = await renderBoard({
     handlers: { 'GET /v1/offline-schedule': () => createOfflineSchedule() },
-    actions: [entitlementConfirmed({ tier: 'premium', expiresAt: '2099-01-01T00:00:00.000Z' })],
+    actions: [PREMIUM_ACTION],
   });
   await pressControl('tab', 'Settings');
   await pressControl('button', /^Offline L schedule/);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../support/controls.js';
+import { pressButton, pressControl } from '../support/controls.js';
 import {
   createFavoriteAction,
   getFavoriteNames,
@@ -9,7 +9,6 @@ import { createAlert, createDeparture } from '../support/records.js';
 import { openLink, renderApp } from '../support/renderApp.js';
 import { createDeparturesHandler } from '../support/testApi.js';
 import { STOPS } from '../support/testNetwork.js';
-import { pressButton } from '../support/tripApp.js';
 
 const departures = Object.values(STOPS).map((stop) =>
   createDeparture({ stopId: stop.id, routeId: stop.routeIds[0], inMinutes: 20 }),

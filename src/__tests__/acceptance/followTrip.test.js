@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS, SECOND_MS } from '../../config/constants.js';
+import { pressButton } from '../support/controls.js';
 import { createAlert, createDeparture } from '../support/records.js';
 import { advanceTime, renderApp } from '../support/renderApp.js';
 import { createDeparturesHandler } from '../support/testApi.js';
 import { STOPS } from '../support/testNetwork.js';
-import { getLatestTrip, getStopRows, pressButton, renderFollowTrip } from '../support/tripApp.js';
+import { getLatestTrip, getStopRows, renderFollowTrip } from '../support/tripApp.js';
 import { createTripHandlers } from '../support/tripRecords.js';
 
 const getVehiclePoint = () =>

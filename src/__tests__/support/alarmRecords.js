@@ -1,13 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../config/constants.js';
-import { entitlementConfirmed } from '../../store/premium/entitlementSlice.js';
 import { createDeparture, START_TIME } from './records.js';
 import { createDeparturesHandler } from './testApi.js';
 import { STOPS } from './testNetwork.js';
-
-export const PREMIUM_ACTION = entitlementConfirmed({
-  tier: 'premium',
-  expiresAt: '2099-01-01T00:00:00.000Z',
-});
 
 export const allowNotifications = (services) =>
   services.notifications.state.set({ permission: 'granted' });

@@ -1,5 +1,5 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { flushEffects, renderApp } from './renderApp.js';
+import { screen, within } from '@testing-library/react-native';
+import { renderApp } from './renderApp.js';
 import { createDeparture } from './records.js';
 import { createDeparturesHandler } from './testApi.js';
 import { STOPS } from './testNetwork.js';
@@ -57,9 +57,3 @@ export const getStopNames = (board = 'nearby') =>
 
 export const getDepartureRequests = ({ services }) =>
   services.api.requests.filter(({ route }) => route === DEPARTURES_ROUTE);
-
-/** Changes the state of one fake, and lets the app react. */
-export async function setFakeState({ services }, name, changes) {
-  act(() => services[name].state.set(changes));
-  await flushEffects();
-}

@@ -6,3 +6,7 @@ export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushEffects();
 }
+
+export const pressButton = (name) => pressControl('button', name);
+
+export const queryButton = (name) => screen.queryByRole('button', { name });

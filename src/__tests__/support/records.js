@@ -4,9 +4,11 @@ import { STOPS } from './testNetwork.js';
 /** Monday 2027-01-11, 8:12 AM in Chicago. */
 export const START_TIME = Date.parse('2027-01-11T14:12:00Z');
 
-/** Returns the ISO 8601 time that is `minutes` after START_TIME. */
-export const getTimeAfterStart = (minutes) =>
-  new Date(START_TIME + minutes * MINUTE_MS).toISOString();
+/** Returns the epoch ms that is `minutes` after START_TIME. */
+export const getEpochAfterStart = (minutes) => START_TIME + minutes * MINUTE_MS;
+
+/** The same time in ISO 8601. */
+export const getTimeAfterStart = (minutes) => new Date(getEpochAfterStart(minutes)).toISOString();
 
 /** A live Red Line departure from Belmont, inMinutes after START_TIME. */
 export function createDeparture({ inMinutes = 10, realtime = true, ...fields } = {}) {

@@ -84,3 +84,11 @@ export async function openLink({ services }, url) {
   act(() => services.links.state.set({ incomingLink: { url } }));
   await flushEffects();
 }
+
+/** Changes the state of one fake, and lets the app react. */
+export async function setFakeState({ services }, name, changes) {
+  act(() => services[name].state.set(changes));
+  await flushEffects();
+}
+
+export const disconnectNetwork = (services) => services.network.state.set({ isOnline: false });

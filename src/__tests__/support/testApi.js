@@ -6,6 +6,11 @@ export const createHttpError = (status, code = 'error') =>
     response: { status, data: { error: { code, message: code } } },
   });
 
+/** Returns a handler that answers every request with an HTTP error. */
+export const createFailingHandler = (status, code) => () => {
+  throw createHttpError(status, code);
+};
+
 /** Returns a handler of GET /v1/departures that serves the requested stops' records. */
 export const createDeparturesHandler =
   (departures, bodyFields) =>

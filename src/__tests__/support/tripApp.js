@@ -1,12 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectLatestTrip, tripStarted } from '../../store/trip/tripSlice.js';
-import { flushEffects, openLink, renderApp } from './renderApp.js';
+import { openLink, renderApp } from './renderApp.js';
 import { createFollowedTrip, createTripHandlers } from './tripRecords.js';
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushEffects();
-}
 
 /** Renders the app on Follow Trip for createFollowedTrip(trip). Other options go to renderApp. */
 export async function renderFollowTrip({ trip, handlers, actions = [], ...options } = {}) {

@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import { MINUTE_MS } from '../../config/constants.js';
 import { createTrip } from '../../domain/trip/tripState.js';
-import { getTimeAfterStart, START_TIME } from './records.js';
+import { getEpochAfterStart, getTimeAfterStart, START_TIME } from './records.js';
 import { STOPS, TEST_ROUTES } from './testNetwork.js';
 
 /** The tripId of createDeparture({ inMinutes: 10, sequence: 2 }). */
@@ -18,9 +18,6 @@ const TRIP_STOPS = [
   STOPS.grand,
   STOPS.lake,
 ];
-
-/** Returns the epoch ms that is `minutes` after START_TIME. */
-export const getEpochAfterStart = (minutes) => START_TIME + minutes * MINUTE_MS;
 
 /**
  * The server's view of a southbound Red Line trip, atMinutes after START_TIME: its stop-times

@@ -1,6 +1,7 @@
 import { createLiveActivity } from 'expo-widgets';
 import { Platform } from 'react-native';
-import { createFollowedTrip, getEpochAfterStart } from '../../__tests__/support/tripRecords.js';
+import { getEpochAfterStart } from '../../__tests__/support/records.js';
+import { createFollowedTrip } from '../../__tests__/support/tripRecords.js';
 import { listTexts, runLayout } from '../../__tests__/support/widgetRuntime.js';
 import { getTripProgress } from '../../domain/trip/tripProgress.js';
 import { getLockScreenContent } from '../../domain/widgets/lockScreenContent.js';

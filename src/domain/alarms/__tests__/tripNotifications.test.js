@@ -1,4 +1,5 @@
-import { createFollowedTrip, getEpochAfterStart } from '../../../__tests__/support/tripRecords.js';
+import { getEpochAfterStart } from '../../../__tests__/support/records.js';
+import { createFollowedTrip } from '../../../__tests__/support/tripRecords.js';
 import { getTripProgress } from '../../trip/tripProgress.js';
 import { getLockScreenContent } from '../../widgets/lockScreenContent.js';
 import { getMaxAlertBeforeStops, planStopAlert } from '../tripNotifications.js';

@@ -1,13 +1,11 @@
-import { createDeparture, START_TIME } from '../../../__tests__/support/records.js';
+import { createDeparture, getEpochAfterStart } from '../../../__tests__/support/records.js';
 import { buildTestBoard, createTrain } from '../../../__tests__/support/stopBoards.js';
 import { STOPS } from '../../../__tests__/support/testNetwork.js';
-import { MINUTE_MS } from '../../../config/constants.js';
 
 const createDepartures = (minutesList, fields) =>
   minutesList.map((inMinutes) => createDeparture({ inMinutes, ...fields }));
 const getRowMinutes = (board) => board.rows.map((row) => row.times.map((time) => time.minutes));
 const getHeadsigns = (board) => board.rows.map((row) => row.headsign);
-const afterMinutes = (minutes) => START_TIME + minutes * MINUTE_MS;
 
 describe('bus and L rows', () => {
   const THREE_ROWS = [
@@ -52,7 +50,7 @@ describe('bus and L rows', () => {
 
   test('a departure that has left is dropped', () => {
     expect(
-      getRowMinutes(buildTestBoard(createDepartures([1, 9]), { now: afterMinutes(1.5) })),
+      getRowMinutes(buildTestBoard(createDepartures([1, 9]), { now: getEpochAfterStart(1.5) })),
     ).toEqual([[7]]);
   });
 
@@ -166,9 +164,9 @@ describe('state', () => {
     [2, false],
     [2.25, true],
   ])('after %d minutes isStale is %s', (minutes, expected) => {
-    expect(buildTestBoard(createDepartures([30]), { now: afterMinutes(minutes) }).isStale).toBe(
-      expected,
-    );
+    expect(
+      buildTestBoard(createDepartures([30]), { now: getEpochAfterStart(minutes) }).isStale,
+    ).toBe(expected);
   });
 
   test.each([
@@ -177,14 +175,19 @@ describe('state', () => {
     ['unavailable', 'the timetable is missing', [], { status: 'noTimetable' }],
     ['unknownStop', 'the server does not know the stop', [], { status: 'unknownStop' }],
     ['filtered', 'nothing is catchable under catchableOnly', [1], { catchableOnly: true }],
-    ['loading', 'the saved times have all passed', [5], { now: afterMinutes(10) }],
+    ['loading', 'the saved times have all passed', [5], { now: getEpochAfterStart(10) }],
     [
       'unavailable',
       'only the saved next departure is left',
       [5],
-      { now: afterMinutes(40), nextDepartures: createDepartures([70]), isUnreachable: true },
+      { now: getEpochAfterStart(40), nextDepartures: createDepartures([70]), isUnreachable: true },
     ],
-    ['unavailable', 'the empty window is old', [], { now: afterMinutes(20), isUnreachable: true }],
+    [
+      'unavailable',
+      'the empty window is old',
+      [],
+      { now: getEpochAfterStart(20), isUnreachable: true },
+    ],
   ])('is %s when %s', (expectedState, _name, minutesList, options) => {
     expect(buildTestBoard(createDepartures(minutesList), options).state).toBe(expectedState);
   });

@@ -1,6 +1,5 @@
-import { createDeparture } from '../../../__tests__/support/records.js';
+import { createDeparture, getEpochAfterStart } from '../../../__tests__/support/records.js';
 import { STOPS } from '../../../__tests__/support/testNetwork.js';
-import { getEpochAfterStart } from '../../../__tests__/support/tripRecords.js';
 import { findConnections } from '../connections.js';
 
 /** The bus stop is a 2 minute walk from the station, where the Red Line arrives at minute 10. */

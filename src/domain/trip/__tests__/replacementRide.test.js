@@ -1,10 +1,6 @@
-import { createDeparture } from '../../../__tests__/support/records.js';
+import { createDeparture, getEpochAfterStart } from '../../../__tests__/support/records.js';
 import { STOPS } from '../../../__tests__/support/testNetwork.js';
-import {
-  createTripUpdate,
-  getEpochAfterStart,
-  TRIP_ID,
-} from '../../../__tests__/support/tripRecords.js';
+import { createTripUpdate, TRIP_ID } from '../../../__tests__/support/tripRecords.js';
 import { chooseReplacementRide, getReplacementCandidates } from '../replacementRide.js';
 
 const createCandidate = (tripId, updateOptions) => ({

@@ -1,5 +1,5 @@
-import { getTimeAfterStart } from '../../../__tests__/support/records.js';
-import { createFollowedTrip, getEpochAfterStart } from '../../../__tests__/support/tripRecords.js';
+import { getEpochAfterStart, getTimeAfterStart } from '../../../__tests__/support/records.js';
+import { createFollowedTrip } from '../../../__tests__/support/tripRecords.js';
 import { getTripProgress } from '../tripProgress.js';
 import { advanceTrip } from '../tripState.js';
 import { describeTrip, getTripAnnouncement } from '../tripText.js';

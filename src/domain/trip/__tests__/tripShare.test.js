@@ -1,4 +1,5 @@
-import { createFollowedTrip, getEpochAfterStart } from '../../../__tests__/support/tripRecords.js';
+import { getEpochAfterStart } from '../../../__tests__/support/records.js';
+import { createFollowedTrip } from '../../../__tests__/support/tripRecords.js';
 import { getTripProgress } from '../tripProgress.js';
 import { createShareContent, typedShareCodeSchema } from '../tripShare.js';
 

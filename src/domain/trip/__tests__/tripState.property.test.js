@@ -1,9 +1,6 @@
 import fc from 'fast-check';
-import {
-  createFollowedTrip,
-  createTripUpdate,
-  getEpochAfterStart,
-} from '../../../__tests__/support/tripRecords.js';
+import { getEpochAfterStart } from '../../../__tests__/support/records.js';
+import { createFollowedTrip, createTripUpdate } from '../../../__tests__/support/tripRecords.js';
 import { getTripProgress } from '../tripProgress.js';
 import { advanceTrip, applyTripUpdate, isTripInProgress, LOST_AFTER_MS } from '../tripState.js';
 import { describeArrival, describeTrip, getTripAnnouncement } from '../tripText.js';

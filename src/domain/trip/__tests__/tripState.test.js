@@ -1,9 +1,5 @@
-import { getTimeAfterStart } from '../../../__tests__/support/records.js';
-import {
-  createFollowedTrip,
-  createTripUpdate,
-  getEpochAfterStart,
-} from '../../../__tests__/support/tripRecords.js';
+import { getEpochAfterStart, getTimeAfterStart } from '../../../__tests__/support/records.js';
+import { createFollowedTrip, createTripUpdate } from '../../../__tests__/support/tripRecords.js';
 import { advanceTrip, applyTripUpdate, getStopTime } from '../tripState.js';
 
 const refreshTrip = (trip, options) =>

@@ -1,29 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../config/constants.js';
 import { registerBackgroundTasks } from '../store/openStore.js';
-import { entitlementConfirmed } from '../store/premium/entitlementSlice.js';
 import { tripStarted } from '../store/trip/tripSlice.js';
-import {
-  allowNotifications,
-  createEndingTimetableHandler,
-  createTimetableHandler,
-  PREMIUM_ACTION,
-} from './support/alarmRecords.js';
+import { allowNotifications } from './support/alarmRecords.js';
 import { pressControl } from './support/controls.js';
-import { createFavoriteAction } from './support/favorites.js';
-import { createAlert } from './support/records.js';
-import { advanceTime, flushEffects, openLink, renderApp, restartApp } from './support/renderApp.js';
-import { STOPS } from './support/testNetwork.js';
+import { PREMIUM_ACTION } from './support/premium.js';
+import { createAlert, getEpochAfterStart } from './support/records.js';
 import {
-  createFollowedTrip,
-  createTripHandlers,
-  getEpochAfterStart,
-} from './support/tripRecords.js';
-
-async function setFake(fake, changes) {
-  act(() => fake.state.set(changes));
-  await flushEffects();
-}
+  advanceTime,
+  flushEffects,
+  openLink,
+  renderApp,
+  restartApp,
+  setFakeState,
+} from './support/renderApp.js';
+import { createFollowedTrip, createTripHandlers } from './support/tripRecords.js';
 
 const getDelivered = ({ services }) => services.notifications.state.get().delivered;
 
@@ -54,7 +45,7 @@ describe('the stop alert', () => {
 
   test('fires with no network and the app closed', async () => {
     const app = await renderRide();
-    await setFake(app.services.network, { isOnline: false });
+    await setFakeState(app, 'network', { isOnline: false });
     screen.unmount();
 
     await jest.advanceTimersByTimeAsync(6 * MINUTE_MS);
@@ -109,7 +100,7 @@ describe('the stop alert', () => {
   test('gives way to the news of a cancellation in the background', async () => {
     const app = await renderRide();
     registerBackgroundTasks(app.services);
-    await setFake(app.services.lifecycle, { isForeground: false });
+    await setFakeState(app, 'lifecycle', { isForeground: false });
 
     Object.assign(app.services.api.handlers, createTripHandlers({ cancelled: true }));
     jest.setSystemTime(getEpochAfterStart(12));
@@ -182,76 +173,5 @@ describe('the lock screen trip', () => {
     });
 
     expect(screen.getByText(/Turn on Live Activities/)).toBeOnTheScreen();
-  });
-});
-
-describe('the widgets', () => {
-  const renderFavorite = (handler = createTimetableHandler()) =>
-    renderApp({
-      handlers: { 'GET /v1/departures': handler },
-      actions: [PREMIUM_ACTION, createFavoriteAction(STOPS.belmont)],
-    });
-  const getTimeline = ({ services }) => services.widgets.state.get().timeline;
-
-  test('get six hours of departures when the app goes to the background', async () => {
-    const app = await renderFavorite();
-
-    await setFake(app.services.lifecycle, { isForeground: false });
-
-    expect(getTimeline(app)[0].content.stops[0].rows[0].times).toEqual(['8:20', '8:40', '9:00']);
-    expect(getTimeline(app).at(-1)).toMatchObject({
-      startsAt: getEpochAfterStart(360),
-      content: { notice: {} },
-    });
-  });
-
-  test('run out of data where the timetable ends', async () => {
-    const app = await renderFavorite(createEndingTimetableHandler(getEpochAfterStart(120)));
-
-    expect(getTimeline(app).at(-1).startsAt).toBe(getEpochAfterStart(120));
-  });
-
-  test('refresh without the app on screen', async () => {
-    const app = await renderFavorite();
-    registerBackgroundTasks(app.services);
-    screen.unmount();
-    jest.setSystemTime(getEpochAfterStart(30));
-
-    await app.services.widgets.requestRefresh();
-
-    expect(getTimeline(app)[0].content.ageText).toBe('Scheduled · Mon 8:42 AM');
-  });
-
-  test('keep the age of their data when a refresh fails', async () => {
-    const app = await renderFavorite();
-    registerBackgroundTasks(app.services);
-    await setFake(app.services.network, { isOnline: false });
-    screen.unmount();
-    jest.setSystemTime(getEpochAfterStart(30));
-
-    await app.services.widgets.requestRefresh();
-
-    expect(getTimeline(app)[0].content.ageText).toBe('Scheduled · Mon 8:12 AM');
-  });
-
-  test('show the free tier’s notice after a lapse', async () => {
-    const app = await renderFavorite();
-
-    act(() => void app.store.dispatch(entitlementConfirmed({ tier: 'free' })));
-    await flushEffects();
-
-    expect(getTimeline(app)).toMatchObject([
-      { content: { notice: { title: 'Widgets are Premium' } } },
-    ]);
-  });
-
-  test('are previewed with the rider’s own favorite', async () => {
-    await openLink(await renderFavorite(), 'catch312://widgets');
-
-    expect(
-      screen.getByLabelText(
-        /Preview of the medium widget. Favorites. Belmont. Red to 95th\/Dan Ryan, 8:20/,
-      ),
-    ).toBeOnTheScreen();
   });
 });
