@@ -10,10 +10,10 @@ const test = baseTest.extend({
 // An emulated color scheme would override the one that the panel gives the frame.
 test.use({ viewport: DESKTOP_VIEWPORT, colorScheme: null });
 
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 test('the panel moves the rider', async ({ page, phone }) => {
-  await choose(page, 'Evanston');
+  await selectOption(page, 'Evanston');
 
   await expect(phone.getByText('Davis', { exact: true })).toBeVisible();
 });
@@ -27,8 +27,8 @@ test('a clock jump reaches the board at once', async ({ page, phone }) => {
 });
 
 test('an injected detour shows on the board until it is removed', async ({ page, phone }) => {
-  await choose(page, 'Service');
-  await choose(page, '77');
+  await selectOption(page, 'Service');
+  await selectOption(page, '77');
 
   await page.getByRole('checkbox', { name: 'Detour' }).click();
   await expect(phone.getByText('77 detour')).toBeVisible();
@@ -38,7 +38,7 @@ test('an injected detour shows on the board until it is removed', async ({ page,
 });
 
 test('a pushed detour shows on the board', async ({ page, phone }) => {
-  await choose(page, 'Phone');
+  await selectOption(page, 'Phone');
 
   await page.getByRole('button', { name: 'Push a detour message' }).click();
 
@@ -46,18 +46,18 @@ test('a pushed detour shows on the board', async ({ page, phone }) => {
 });
 
 test('the app accepts the fixed records of the stand-in API', async ({ page, phone }) => {
-  await choose(page, 'Network');
+  await selectOption(page, 'Network');
 
-  await choose(page, 'Fixed JSON');
+  await selectOption(page, 'Fixed JSON');
 
   await expect(phone.getByText('Harrison', { exact: true })).toHaveCount(0);
   await expect(phone.getByText('95th/Dan Ryan', { exact: true })).toBeVisible();
 });
 
 test('Reinstall erases the saved state', async ({ page, phone }) => {
-  await choose(page, 'Evanston');
+  await selectOption(page, 'Evanston');
   await expect(phone.getByText('Davis', { exact: true })).toBeVisible();
-  await choose(page, 'Phone');
+  await selectOption(page, 'Phone');
 
   await page.getByRole('button', { name: 'Reinstall' }).click();
 
@@ -65,7 +65,7 @@ test('Reinstall erases the saved state', async ({ page, phone }) => {
 });
 
 test('the dark setting reaches the app in the frame', async ({ page, phone }) => {
-  await choose(page, 'Dark');
+  await selectOption(page, 'Dark');
 
   await expect(phone.getByRole('heading', { name: 'Nearby' })).toHaveCSS('color', DARK_TEXT_COLOR);
 });

@@ -1,7 +1,7 @@
 import { BUS_ROUTES } from './busRoutes.js';
 import { RAIL_LINES } from './railLines.js';
 import { RAIL_TRACKS, STATION_IDS_WITHOUT_STEP_FREE_ACCESS } from './railTracks.js';
-import { timeStops } from './schedule.js';
+import { computeStopTimes } from './schedule.js';
 import { traceStreet } from './streets.js';
 
 const FIRST_BUS_STOP_ID = 1001;
@@ -63,7 +63,7 @@ function createRailPatterns(platforms) {
   return RAIL_LINES.flatMap((line) =>
     line.patterns.map(({ legs, ...pattern }) => {
       const points = joinLegs(legs.map((leg) => traceRailLeg(leg, platforms)));
-      const stops = timeStops(points, RAIL_MOTION);
+      const stops = computeStopTimes(points, RAIL_MOTION);
       return { routeId: line.id, headwayMinutes: line.headwayMinutes, points, stops, ...pattern };
     }),
   );
@@ -93,7 +93,7 @@ function createBusPatterns(busStops) {
         headwayMinutes,
         offsetMinutes: routeIndex % headwayMinutes,
         points,
-        stops: timeStops(points, BUS_MOTION),
+        stops: computeStopTimes(points, BUS_MOTION),
       };
     });
   });

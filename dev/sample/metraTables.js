@@ -5,7 +5,7 @@ import {
   createStopTimeColumns,
   listStartMinutes,
   SERVICE_ID,
-  timeStops,
+  computeStopTimes,
 } from './schedule.js';
 
 const MOTION = { speedMps: 22, dwellSeconds: 80, precisionSeconds: 60 };
@@ -39,7 +39,7 @@ function traceTrack(line, directionId, isExpress) {
 /** Inbound trains have even numbers and outbound trains odd ones, in order of departure. */
 function listTrips(line, directionId) {
   const listDepartures = (isExpress, frequency) => {
-    const stops = timeStops(traceTrack(line, directionId, isExpress), MOTION);
+    const stops = computeStopTimes(traceTrack(line, directionId, isExpress), MOTION);
     return listStartMinutes(frequency).map((startMinute) => ({ stops, startMinute }));
   };
   const locals = listDepartures(false, {

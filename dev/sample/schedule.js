@@ -28,7 +28,7 @@ export function listStartMinutes({ headwayMinutes, offsetMinutes = 0, period }) 
 }
 
 /** Returns the points that have a `stopId`, each with its `elapsedSeconds` from the trip's start. */
-export function timeStops(points, { speedMps, dwellSeconds, precisionSeconds }) {
+export function computeStopTimes(points, { speedMps, dwellSeconds, precisionSeconds }) {
   const stops = [];
   let seconds = 0;
   points.forEach((point, index) => {
@@ -70,7 +70,7 @@ export function createCalendarRows(year) {
   ];
 }
 
-/** Returns the stop_times columns that both agencies have, for a stop that `timeStops` returned. */
+/** Returns the stop_times columns that both agencies have, for a stop that `computeStopTimes` returned. */
 export function createStopTimeColumns({ tripId, startMinute }, stop) {
   const time = formatGtfsTime(startMinute * 60 + stop.elapsedSeconds);
   return { trip_id: tripId, arrival_time: time, departure_time: time, stop_id: stop.stopId };

@@ -34,7 +34,7 @@ function getFullName(name) {
 }
 
 /** Returns evenly spaced values from first to last, about `spacing` apart. */
-function subdivide(first, last, spacing) {
+function subdivideRange(first, last, spacing) {
   const stepCount = Math.max(1, Math.round((last - first) / spacing));
   return Array.from(
     { length: stepCount + 1 },
@@ -47,14 +47,14 @@ function fillGaps(positions, spacing) {
   const sorted = [...positions].sort((first, second) => first - second);
   return sorted
     .slice(1)
-    .flatMap((last, index) => subdivide(sorted[index], last, spacing).slice(1, -1));
+    .flatMap((last, index) => subdivideRange(sorted[index], last, spacing).slice(1, -1));
 }
 
 const traceEastWest = (lat, { west, east }) =>
-  subdivide(west, east, BLOCK.lon / 2).map((lon) => getGridPoint({ lat, lon }));
+  subdivideRange(west, east, BLOCK.lon / 2).map((lon) => getGridPoint({ lat, lon }));
 
 const traceNorthSouth = (lon, { south, north }) =>
-  subdivide(south, north, BLOCK.lat / 2).map((lat) => getGridPoint({ lat, lon }));
+  subdivideRange(south, north, BLOCK.lat / 2).map((lat) => getGridPoint({ lat, lon }));
 
 function listNamedStreets() {
   const toStreet = (name, points) => ({
@@ -86,8 +86,8 @@ function listUnnamedStreets() {
 
 function listSuburbanArterials() {
   const isBetween = (value, min, max) => value > min && value < max;
-  const lats = subdivide(REGION.south, REGION.north, BLOCK.lat * ARTERIAL_BLOCK_COUNT);
-  const lons = subdivide(REGION.west, REGION.east, BLOCK.lon * ARTERIAL_BLOCK_COUNT);
+  const lats = subdivideRange(REGION.south, REGION.north, BLOCK.lat * ARTERIAL_BLOCK_COUNT);
+  const lons = subdivideRange(REGION.west, REGION.east, BLOCK.lon * ARTERIAL_BLOCK_COUNT);
   return [
     ...lats.map((lat) =>
       traceEastWest(

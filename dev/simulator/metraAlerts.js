@@ -1,7 +1,7 @@
 import { encodeFeed } from './gtfsRealtime.js';
 import { formatNoticeHtml } from './notices.js';
 
-const translate = (text) => ({ translation: [{ text, language: 'en' }] });
+const createTranslation = (text) => ({ translation: [{ text, language: 'en' }] });
 
 /** Metra sends one copy of an alert for each line, with no effect, active period or stop. */
 export function buildMetraAlerts(notices, { now }) {
@@ -12,8 +12,8 @@ export function buildMetraAlerts(notices, { now }) {
         informedEntity: [{ routeId: route.gtfsId }],
         cause: 'UNKNOWN_CAUSE',
         effect: 'UNKNOWN_EFFECT',
-        headerText: translate(notice.headline),
-        descriptionText: translate(formatNoticeHtml(notice)),
+        headerText: createTranslation(notice.headline),
+        descriptionText: createTranslation(formatNoticeHtml(notice)),
       },
     })),
   );

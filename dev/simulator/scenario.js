@@ -3,7 +3,7 @@ import { z } from 'zod';
 const id = z.string().min(1);
 
 /** An event with a `tripId` affects that trip, and one with a `routeId` all the route's trips. */
-const tripEvent = (type, shape) =>
+const createTripEventSchema = (type, shape) =>
   z
     .strictObject({
       type: z.literal(type),
@@ -14,10 +14,10 @@ const tripEvent = (type, shape) =>
     .refine((event) => event.routeId ?? event.tripId, 'routeId or tripId is required');
 
 export const eventSchema = z.discriminatedUnion('type', [
-  tripEvent('delay', { minutes: z.int().min(1).max(60) }),
-  tripEvent('cancellation'),
-  tripEvent('silentVehicle'),
-  tripEvent('skippedStop', { stopId: id }),
+  createTripEventSchema('delay', { minutes: z.int().min(1).max(60) }),
+  createTripEventSchema('cancellation'),
+  createTripEventSchema('silentVehicle'),
+  createTripEventSchema('skippedStop', { stopId: id }),
   z.strictObject({ type: z.literal('detour'), routeId: id }),
   z.strictObject({ type: z.literal('elevatorOutage'), stopId: id }),
   z.strictObject({ type: z.literal('holidayService') }),

@@ -17,7 +17,7 @@ const FILE_SOURCES = {
 let server;
 const getUrl = (fileName) => `http://127.0.0.1:${server.address().port}/${fileName}`;
 
-const build = (directoryName, sources) =>
+const buildIntoDirectory = (directoryName, sources) =>
   buildBundledData({ ...FILE_SOURCES, ...sources, outputDirectory: getPath(directoryName) });
 
 beforeAll(async () => {
@@ -42,7 +42,7 @@ beforeAll(async () => {
     },
   ]);
   await writeSourceArchive(getPath('source.pmtiles'), { roads: [createRoad({ kind: 'highway' })] });
-  await build('from-files');
+  await buildIntoDirectory('from-files');
   server = express().use(express.static(getPath())).listen(0, '127.0.0.1');
   await once(server, 'listening');
 });
@@ -67,7 +67,7 @@ test('the output has every file that the app loads', () => {
 });
 
 test('URLs give the same output as file paths', async () => {
-  await build('from-urls', {
+  await buildIntoDirectory('from-urls', {
     ctaGtfsSource: getUrl('cta.zip'),
     metraGtfsSource: getUrl('metra.zip'),
     basemapSources: [getUrl('source.pmtiles')],
@@ -102,7 +102,7 @@ test.each([
     /as a PMTiles archive/,
   ],
 ])('%s is named, and nothing is written', async (_name, getSources, expectedMessage) => {
-  await expect(build('failed', getSources())).rejects.toThrow(expectedMessage);
+  await expect(buildIntoDirectory('failed', getSources())).rejects.toThrow(expectedMessage);
 
   expect(existsSync(getPath('failed'))).toBe(false);
 });

@@ -68,7 +68,7 @@ export async function readTileAt(archive, point, zoom) {
  * `[id, north, east]`, in meters from DOWNTOWN. The feed has no shapes.
  */
 export function writeFeed(zipPath, patterns) {
-  const uniqueBy = (records, key) => [
+  const deduplicateBy = (records, key) => [
     ...new Map(records.map((record) => [record[key], record])).values(),
   ];
   const trips = patterns.flatMap((pattern, patternIndex) =>
@@ -87,8 +87,8 @@ export function writeFeed(zipPath, patterns) {
     }));
 
   return writeGtfsZip(zipPath, {
-    stops: uniqueBy(stops, 'stop_id'),
-    routes: uniqueBy(patterns, 'routeId').map(({ routeId, routeType = 1 }) => ({
+    stops: deduplicateBy(stops, 'stop_id'),
+    routes: deduplicateBy(patterns, 'routeId').map(({ routeId, routeType = 1 }) => ({
       route_id: routeId,
       route_short_name: routeId,
       route_type: routeType,

@@ -13,12 +13,12 @@ const OFFSET_STEP = 0.125;
 const getWindow = (values, index, radius) =>
   values.slice(Math.max(0, index - radius), index + radius + 1);
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
-const smooth = (values) =>
+const smoothValues = (values) =>
   values.map((_, index) => {
     const window = getWindow(values, index, EASE_SAMPLES);
-    return sum(window) / window.length;
+    return sumValues(window) / window.length;
   });
 
 /** Returns, for each sample of a path, the parallel sample of another line or null. */
@@ -57,7 +57,8 @@ function reduceCrossings(paths) {
       .slice(1)
       .map(({ start }) => [bundles[start - 1], bundles[start]]),
   );
-  const getCost = () => sum(changes.map(([from, to]) => (getOffset(to) - getOffset(from)) ** 2));
+  const getCost = () =>
+    sumValues(changes.map(([from, to]) => (getOffset(to) - getOffset(from)) ** 2));
 
   let cost = getCost();
   for (const path of paths.toReversed()) {
@@ -74,8 +75,8 @@ function alignSamples({ samples, bundles }) {
     const distance = (sample.x - x) * dy - (sample.y - y) * dx;
     return { x: -dy * distance, y: dx * distance };
   });
-  const shiftsX = smooth(shifts.map(({ x }) => x));
-  const shiftsY = smooth(shifts.map(({ y }) => y));
+  const shiftsX = smoothValues(shifts.map(({ x }) => x));
+  const shiftsY = smoothValues(shifts.map(({ y }) => y));
   return samples.map(({ x, y, dx, dy }, position) => ({
     x: x + shiftsX[position],
     y: y + shiftsY[position],
@@ -94,7 +95,7 @@ function splitByOffset(path) {
       ),
     ),
   );
-  const offsets = smooth(heldOffsets).map(
+  const offsets = smoothValues(heldOffsets).map(
     (offset) => Math.round(offset / OFFSET_STEP) * OFFSET_STEP,
   );
   return groupRuns(offsets)

@@ -13,7 +13,7 @@ const getPath = createTemporaryPaths();
 const HIGHWAY = createRoad({ kind: 'highway' });
 
 /** Each source is the arguments of writeSourceArchive after the path. */
-async function build(sources, options) {
+async function buildArchive(sources, options) {
   const paths = await Promise.all(
     sources.map((source, index) => writeSourceArchive(getPath(`source${index}`), ...source)),
   );
@@ -24,7 +24,7 @@ async function build(sources, options) {
 }
 
 test('layers, kinds and attributes that the style does not draw are dropped', async () => {
-  const { readTile } = await build([
+  const { readTile } = await buildArchive([
     [
       {
         pois: [createPlace({ kind: 'cafe' })],
@@ -46,7 +46,7 @@ test('layers, kinds and attributes that the style does not draw are dropped', as
 });
 
 test('a name keeps only characters that the bundled glyphs have', async () => {
-  const { readTile } = await build([
+  const { readTile } = await buildArchive([
     [{ places: [createPlace({ kind: 'macrohood', name: 'Plzeň 華埠', min_zoom: 11 })] }],
   ]);
 
@@ -55,7 +55,7 @@ test('a name keeps only characters that the bundled glyphs have', async () => {
 
 test('a zoom that no source has is clipped from a lower one', async () => {
   const kenosha = { lat: 42.586, lon: -87.826 };
-  const { readTile } = await build([
+  const { readTile } = await buildArchive([
     [{ roads: [HIGHWAY, createRoad({ kind: 'highway', name: 'I-94' }, kenosha)] }],
   ]);
 
@@ -63,7 +63,7 @@ test('a zoom that no source has is clipped from a lower one', async () => {
 });
 
 test('a tile comes from the most detailed source, whatever their order', async () => {
-  const { readTile } = await build([
+  const { readTile } = await buildArchive([
     [{ roads: [HIGHWAY] }],
     [{ roads: [createRoad({ kind: 'minor_road' })] }, { zoom: 12 }],
   ]);
@@ -76,19 +76,19 @@ test.each([
   ['<a href="https://www.openstreetmap.org/copyright">&copy; OpenStreetMap</a>', true],
   [undefined, false],
 ])('attribution %s gives usesOpenStreetMap %s', async (attribution, usesOpenStreetMap) => {
-  const { result } = await build([[{ roads: [HIGHWAY] }, { metadata: { attribution } }]]);
+  const { result } = await buildArchive([[{ roads: [HIGHWAY] }, { metadata: { attribution } }]]);
 
   expect(result).toEqual({ usesOpenStreetMap });
 });
 
 test('an archive in another schema is refused', async () => {
-  await expect(build([[{ transportation: [HIGHWAY] }]])).rejects.toThrow(
+  await expect(buildArchive([[{ transportation: [HIGHWAY] }]])).rejects.toThrow(
     'Protomaps tiles of downtown Chicago',
   );
 });
 
 test('output above maxBytes is refused', async () => {
-  await expect(build([[{ roads: [HIGHWAY] }]], { maxBytes: 100 })).rejects.toThrow(
+  await expect(buildArchive([[{ roads: [HIGHWAY] }]], { maxBytes: 100 })).rejects.toThrow(
     'the maximum is 100',
   );
 });

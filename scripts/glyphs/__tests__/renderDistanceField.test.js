@@ -5,7 +5,7 @@ import { BORDER_PIXELS, renderDistanceField } from '../renderDistanceField.js';
 const EDGE_VALUE = 191;
 
 /** Renders closed rings of [x, y], and returns the field with a reader of one pixel. */
-function render(...rings) {
+function renderRings(...rings) {
   const path = new opentype.Path();
   for (const [start, ...points] of rings) {
     path.moveTo(...start);
@@ -26,17 +26,17 @@ const [OUTLINE, HOLE] = [
 ];
 
 test('the bitmap is the outline’s box with a border', () => {
-  const { width, height, bitmap } = render(OUTLINE);
+  const { width, height, bitmap } = renderRings(OUTLINE);
 
   expect([width, height, bitmap.length]).toEqual([10, 10, 16 * 16]);
 });
 
 test('values fall by 32 a pixel across the edge', () => {
-  const { getValue } = render(OUTLINE);
+  const { getValue } = renderRings(OUTLINE);
 
   expect([0, -1, -2].map((x) => getValue(x, 5))).toEqual([207, 175, 143]);
 });
 
 test('a counter, as in the letter O, is outside', () => {
-  expect(render(OUTLINE, HOLE).getValue(5, 5)).toBeLessThan(EDGE_VALUE);
+  expect(renderRings(OUTLINE, HOLE).getValue(5, 5)).toBeLessThan(EDGE_VALUE);
 });

@@ -14,7 +14,7 @@ const FAR_NORTH = ['FarNorth', 6000, 0];
 const WEST = ['West', 2000, -2000];
 const EAST = ['East', 2000, 2000];
 
-async function build(patterns) {
+async function buildFromPatterns(patterns) {
   const cta = await importTimetable({
     agencyId: 'cta',
     zipPath: await writeFeed(getPath('cta.zip'), patterns),
@@ -33,7 +33,7 @@ function getEastOffset({ strands }) {
 }
 
 test('two lines on one track are a strand apart, although they run in opposite directions', async () => {
-  const { railLines } = await build([
+  const { railLines } = await buildFromPatterns([
     { routeId: 'Red', stops: [SOUTH, JUNCTION, NORTH] },
     { routeId: 'Brn', stops: [NORTH, JUNCTION, SOUTH] },
   ]);
@@ -42,7 +42,7 @@ test('two lines on one track are a strand apart, although they run in opposite d
 });
 
 test('a line returns to the middle of its track after the other one leaves', async () => {
-  const { railLines } = await build([
+  const { railLines } = await buildFromPatterns([
     { routeId: 'Brn', stops: [SOUTH, JUNCTION, WEST] },
     { routeId: 'Red', stops: [SOUTH, JUNCTION, NORTH] },
   ]);
@@ -51,7 +51,7 @@ test('a line returns to the middle of its track after the other one leaves', asy
 });
 
 test('lines that only cross are not moved', async () => {
-  const { railLines } = await build([
+  const { railLines } = await buildFromPatterns([
     { routeId: 'Red', stops: [SOUTH, NORTH] },
     { routeId: 'Blue', stops: [WEST, EAST] },
   ]);
@@ -60,7 +60,7 @@ test('lines that only cross are not moved', async () => {
 });
 
 test('a round trip draws its track once', async () => {
-  const { railLines } = await build([
+  const { railLines } = await buildFromPatterns([
     { routeId: 'Brn', stops: [SOUTH, JUNCTION, NORTH, JUNCTION, SOUTH] },
   ]);
 
@@ -71,7 +71,7 @@ test('a round trip draws its track once', async () => {
 });
 
 test('a station knows how many strands run under it', async () => {
-  const { stations } = await build([
+  const { stations } = await buildFromPatterns([
     { routeId: 'Brn', stops: [SOUTH, JUNCTION, WEST] },
     { routeId: 'Red', stops: [SOUTH, JUNCTION, NORTH] },
   ]);
@@ -81,7 +81,7 @@ test('a station knows how many strands run under it', async () => {
 });
 
 test('a branch is listed after the trunk, and both ends are terminals', async () => {
-  const { railLines } = await build([
+  const { railLines } = await buildFromPatterns([
     { routeId: 'G', stops: [SOUTH, JUNCTION, NORTH, FAR_NORTH] },
     { routeId: 'G', stops: [WEST, JUNCTION, SOUTH] },
   ]);
@@ -93,7 +93,7 @@ test('a branch is listed after the trunk, and both ends are terminals', async ()
 });
 
 test('a rare bus pattern that serves no stop of its own is not drawn', async () => {
-  const { busLines } = await build([
+  const { busLines } = await buildFromPatterns([
     { routeId: '8', routeType: 3, stops: [SOUTH, JUNCTION, WEST], tripCount: 20 },
     { routeId: '8', routeType: 3, stops: [SOUTH, WEST] },
   ]);
