@@ -72,7 +72,7 @@ export const TONES = {
   neutral: { color: 'secondaryText', tint: 'muted' },
 };
 
-/** One family a weight: Android ignores fontWeight on a bundled font. */
+/** One family per weight: Android ignores fontWeight on a bundled font. */
 export const FONTS = {
   regular: 'Outfit_400Regular',
   medium: 'Outfit_500Medium',

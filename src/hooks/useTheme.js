@@ -26,7 +26,7 @@ export function useSystemTheme(display) {
   }, [isDark, systemFontScale]);
 }
 
-/** Returns a hook that gives the StyleSheet of getStyles(theme), built once a theme. */
+/** Returns a hook that gives the StyleSheet of getStyles(theme), built once per theme. */
 export function createUseStyles(getStyles) {
   const getStyleSheet = weakMapMemoize((theme) => StyleSheet.create(getStyles(theme)));
   return function useStyles() {

@@ -1,6 +1,6 @@
 import { createAction, createSlice, nanoid } from '@reduxjs/toolkit';
 
-/** Dispatched once a process, after stored state has loaded; in a background task too. */
+/** Dispatched once per process, after stored state has loaded; in a background task too. */
 export const storeOpened = createAction('app/storeOpened');
 
 /** Dispatched with the route name each time the focused screen changes. */

@@ -48,7 +48,7 @@ const AlarmForm = ({ stopId, savedAlarm }) => {
     dispatch(saveAlarm(form.alarm));
     haptics.playSuccess();
     if (notificationPermission === 'undetermined') dispatch(requestNotificationPermission());
-    // The list says when the alarm rings, and what stands in its way. It replaces this screen if it is not below.
+    // The list shows the fire time and any warning. popTo opens it if it is not on the stack.
     navigation.popTo('Alarms');
   }
 

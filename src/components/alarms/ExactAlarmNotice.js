@@ -8,7 +8,7 @@ import {
 } from '../../store/alarms/deliverySlice.js';
 import Notice from '../common/Notice.js';
 
-/** The app cannot read this Android setting, so the notice stays, and turns quiet once the rider has been there. */
+/** The app cannot read this Android setting, so the warning becomes a hint once the rider has opened it. */
 const ExactAlarmNotice = () => {
   const dispatch = useDispatch();
   const { notifications } = useServices();

@@ -15,7 +15,7 @@ import { ALERT_EFFECTS } from './alertEffects.js';
  * One alert in a few words; a tap opens the full notice. With moreCount, "+2" calls onMorePress.
  * The title names the alert's routes that are in routeIds.
  */
-const AlertBanner = ({ alert, routeIds, isOnTrip, moreCount = 0, onMorePress, style }) => {
+const AlertBanner = ({ alert, routeIds, isOnTrip, moreCount = 0, onMorePress }) => {
   const navigation = useNavigation();
   const { colors, isLargeText } = useTheme();
   const summary = summarizeAlert(alert, useStopCatalog(), routeIds);
@@ -25,7 +25,7 @@ const AlertBanner = ({ alert, routeIds, isOnTrip, moreCount = 0, onMorePress, st
   const chevron = !isLargeText && <Icon icon={ChevronRight} color={color} size={17} />;
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
+    <View style={[styles.banner, { backgroundColor: colors[tint] }]}>
       <Touchable
         label={formatSummary({ ...summary, title })}
         accessibilityHint="Opens the full notice"

@@ -10,7 +10,7 @@ import { ALERT_EFFECTS } from './alertEffects.js';
  * A notice for each elevator outage at `stop`, with the nearest working stations; with routeId, on
  * that line only. isStopNamed is for a screen that is not about the stop.
  */
-const OutageNotice = ({ stop, routeId, isStopNamed, style }) => {
+const OutageNotice = ({ stop, routeId, isStopNamed }) => {
   const navigation = useNavigation();
   const catalog = useStopCatalog();
   const outages = useElevatorOutages();
@@ -33,7 +33,6 @@ const OutageNotice = ({ stop, routeId, isStopNamed, style }) => {
         title={getOutageTitle(alert)}
         message={`${detail}.${advice}`}
         onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-        style={style}
       />
     );
   });

@@ -14,7 +14,7 @@ import { enableLocation, locationRetried } from '../../store/boards/locationTrac
 import EmptyState from '../common/EmptyState.js';
 import BoardSkeleton from './BoardSkeleton.js';
 
-/** Explains the emptyReason of useBoard, and offers the way on. */
+/** Explains the emptyReason of useBoard, with the actions that resolve it. */
 const BoardEmptyState = ({ board, reason }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import AppText from '../common/AppText.js';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-/** The notes of getRowNotes on one wrapping line, or one a line when isStacked. */
+/** The notes of getRowNotes on one wrapping line, or one per line when isStacked. */
 const RowNotes = ({ notes, isStacked }) =>
   notes.length > 0 && (
     <AppText variant="secondary" color="secondaryText">

@@ -5,7 +5,7 @@ import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-/** An icon over a word, for a wrapping row of actions: four a line, or two at large text sizes. */
+/** An icon over a word, for a wrapping row of actions: four per line, or two at large text sizes. */
 const ActionTile = ({ icon, text, label = text, tone = 'neutral', ...props }) => {
   const { colors, isLargeText } = useTheme();
   const color = tone === 'neutral' ? 'text' : TONES[tone].color;

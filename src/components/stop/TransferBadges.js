@@ -6,12 +6,12 @@ import AppText from '../common/AppText.js';
 import RouteBadge from '../common/RouteBadge.js';
 
 /** "Transfers" and a badge for each route that a rider can change to at `stop`. */
-const TransferBadges = ({ stop, style }) => {
+const TransferBadges = ({ stop }) => {
   const routes = findTransfers(useStopCatalog(), stop);
   if (routes.length === 0) return null;
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <AppText variant="secondary" color="secondaryText">
         Transfers
       </AppText>

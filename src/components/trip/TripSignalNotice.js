@@ -13,7 +13,7 @@ function describeSignal({ trip, progress, error, isOnline }) {
   const lastUpdated = `Last updated ${formatClockTime(trip.fetchedAt)}.`;
   const fallback = progress.isLost ? `Showing scheduled times. ${lastUpdated}` : lastUpdated;
 
-  // One failed request is no news while the data is still fresh.
+  // A network error is not shown while the data is still fresh.
   if (!isOnline || (error?.kind === 'network' && progress.isEstimated)) {
     return { tone: 'info', icon: WifiOff, title: 'You’re offline.', message: fallback };
   }

@@ -42,8 +42,8 @@ export function suggestAlarm(stopId, departures, now) {
 }
 
 /**
- * Returns the startTimes of the windows that hold the next turn of each minute of the draft's hour.
- * The current hour takes two: the present (null), and the next day for the minutes that have passed.
+ * Returns the startTimes to request for the next occurrence of the draft's hour. The current hour
+ * needs two: null (now) for its remaining minutes, and its next date for the minutes that have passed.
  */
 export function listHourWindows({ departureTime, weekdays }, now) {
   const hourStart = getHourStart(getHour(departureTime));
@@ -84,7 +84,7 @@ export function listDepartureChoices(draft, departures, now) {
     .map(([, choice]) => choice);
 }
 
-/** Returns the choice that departureTime means, or else the latest one. */
+/** Returns the first choice at or after departureTime, or else the latest one. */
 export function findSelectedChoice(choices, departureTime) {
   const byTimeOfDay = [...choices].sort((a, b) => (a.departureTime < b.departureTime ? -1 : 1));
   return byTimeOfDay.find((choice) => choice.departureTime >= departureTime) ?? byTimeOfDay.at(-1);

@@ -18,7 +18,7 @@ const MAX_TIMETABLE_SHIFT_MS = 15 * MINUTE_MS;
 const TIMETABLE_MAX_AGE_MS = 12 * HOUR_MS;
 const TIMETABLE_RECHECK_RANGE_MS = 36 * HOUR_MS;
 
-/** The departures that one occurrence may mean, in scheduled order. Times are epoch ms. */
+/** The candidate departures of one occurrence, in scheduled order. Times are epoch ms. */
 export const lookupSchema = z.object({
   stopId: z.string(),
   routeId: z.string(),
@@ -107,7 +107,7 @@ export function resolveOccurrence(occurrence, lookups) {
 function needsTimetable({ key, targetTime }, lookups, now) {
   const lookup = lookups[key];
   if (!lookup) return true;
-  // Closer than this the lookup holds predictions, which update it instead.
+  // Close to targetTime the lookup holds predictions, which a new timetable lookup would discard.
   const isRecheckable =
     targetTime > now + 2 * LIVE_RANGE_MS && targetTime < now + TIMETABLE_RECHECK_RANGE_MS;
   return isRecheckable && now - lookup.fetchedAt > TIMETABLE_MAX_AGE_MS;

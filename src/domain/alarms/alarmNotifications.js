@@ -116,7 +116,10 @@ function planOccurrence(occurrence, { records, catalog }, now) {
   return [notification, notice];
 }
 
-/** Follows the last scheduled alarm. Every run of the app moves it on, so it fires only if none comes. */
+/**
+ * Returns the reminder to open the app, due after lastOccurrence. Each sync postpones it, so it fires
+ * only when the app has not run since the alarms were scheduled.
+ */
 function createRenewal(lastOccurrence) {
   const fireAt = lastOccurrence.targetTime + RENEWAL_DELAY_MS;
   return {

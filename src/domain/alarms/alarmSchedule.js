@@ -5,7 +5,7 @@ import { addCalendarDays, getChicagoParts, parseChicagoTime } from '../../utils/
 export const MIN_LEAD_MINUTES = 1;
 export const MAX_LEAD_MINUTES = 60;
 
-/** Just inside the 8 days that the server's startTime reaches, so a weekly alarm has a next one. */
+/** The server accepts a startTime up to 8 days ahead, which covers a weekly alarm's next occurrence. */
 const HORIZON_MS = 8 * DAY_MS - HOUR_MS;
 
 /** A departure scheduled later than this after departureTime is not the one that the rider meant. */

@@ -10,7 +10,7 @@ const MAX_HEADING_LENGTH = 60;
 /** CTA's notices are divided by questions, such as "How does this affect my trip?". */
 const isHeading = (line) => line.endsWith('?') && line.length <= MAX_HEADING_LENGTH;
 
-/** Splits a notice's body into [{ heading, text }], one a paragraph; either can be "". */
+/** Splits a notice's body into [{ heading, text }], one per paragraph; either can be "". */
 export function splitParagraphs(body) {
   return body
     .split(/\n{2,}/)

@@ -16,7 +16,7 @@ function createFavoriteTarget(stop, stopFavorites, { isOnBoard, filterRouteIds }
   return { stop, section: 'favorites', isFavorite: true, routeIds, favoriteRouteIds };
 }
 
-/** Returns one target for useStopBoards a stop: the board's favorites at any distance, then the rest of stopSet. */
+/** Returns the targets of useStopBoards: the board's favorites at any distance, then the rest of stopSet. */
 export function createBoardTargets({ catalog, stopSet: { nearby, farther }, favorites, filter }) {
   const filterRouteIds = filter.routeIds.length > 0 ? filter.routeIds : undefined;
   const favoritesByStopId = groupBy(favorites, ({ stopId }) => stopId);

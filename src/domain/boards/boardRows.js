@@ -17,7 +17,7 @@ function omitEarlierMisses(times) {
   return reachableIndex > 1 ? times.slice(reachableIndex - 1) : times;
 }
 
-/** Returns the first maxCount times. The last gives way if the first plannable one would be hidden. */
+/** Returns the first maxCount times. If none is plannable, the first plannable time replaces the last. */
 function selectVisibleTimes(allTimes, maxCount) {
   const times = omitEarlierMisses(allTimes);
   const plannableIndex = times.findIndex(isPlannable);
@@ -33,7 +33,7 @@ function createRow(key, allTimes, maxTimeCount) {
 }
 
 /**
- * Returns one row a route and headsign that has a time up to windowEndsAt, ordered as routeOrder
+ * Returns one row per route and headsign that has a time up to windowEndsAt, ordered as routeOrder
  * and then by headsign, so that a refresh does not move a row.
  */
 export function buildRouteRows(times, { windowEndsAt, routeOrder, maxTimeCount }) {
@@ -47,7 +47,7 @@ export function buildRouteRows(times, { windowEndsAt, routeOrder, maxTimeCount }
 }
 
 /**
- * Returns one row a train, in departure order. A line and direction with no catchable train up to
+ * Returns one row per train, in departure order. A line and direction with no catchable train up to
  * windowEndsAt adds its next one. Each shows at most one missed train.
  */
 export function buildTrainRows(times, { windowEndsAt }) {

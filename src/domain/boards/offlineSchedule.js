@@ -55,7 +55,7 @@ export function getScheduledEntry(schedule, stopId, now) {
       .map((time) => createDeparture(stopId, service, time)),
   );
   if (departures.length > 0) return { ...entry, departures };
-  // The next service date may lie beyond the schedule, so silence near its end proves nothing.
+  // The next service date may lie beyond the schedule, so an empty window there is inconclusive.
   if (isScheduleExpired(schedule, windowEndsAt)) return { ...entry, status: 'scheduleExpired' };
 
   const nextDepartures = services

@@ -3,7 +3,7 @@ import { getDistanceMeters } from '../../utils/geometry.js';
 import { createCollection, createFeature, toCoordinate } from './features.js';
 import { toMapLabel } from './mapLabel.js';
 
-/** Whole numbers, because MapLibre evaluates a filter once a zoom level. */
+/** Whole numbers, because MapLibre evaluates a filter once per zoom level. */
 const LABEL_ZOOMS = {
   commuterTerminal: 0,
   railTerminal: 9,
@@ -23,7 +23,7 @@ function getLabelZoom(station, isTerminal) {
   return station.mode === 'rail' ? LABEL_ZOOMS.railTerminal : LABEL_ZOOMS.commuterTerminal;
 }
 
-/** Returns one feature a strand of each L and Metra line. */
+/** Returns one feature per strand of each L and Metra line. */
 export function createRailLineData(systemMap, catalog) {
   return createCollection(
     systemMap.railLines.flatMap(({ routeId, strands }) => {

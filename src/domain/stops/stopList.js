@@ -1,4 +1,4 @@
-/** The format of the bundled stop list: one array a stop, ordered by latitude for range search. */
+/** The format of the bundled stop list: one array per stop, ordered by latitude for range search. */
 export const ID_COLUMN = 0;
 export const LATITUDE_COLUMN = 1;
 export const MODE_COLUMN = 3;

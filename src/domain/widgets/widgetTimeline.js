@@ -113,7 +113,7 @@ function createStopContent({ stopName, url, emptyText, badges }, groups) {
   return { stopName, url, rows, emptyText };
 }
 
-/** Returns each source's groups for the medium widget. The first takes what the others can spare. */
+/** Returns each source's groups for the medium widget. Each gets one row, and the spare rows go in order. */
 function allocateMediumRows(sources, time) {
   let spareRowCount = MEDIUM_ROW_COUNT - sources.length;
   return sources.map(({ items }) => {
@@ -123,7 +123,7 @@ function allocateMediumRows(sources, time) {
   });
 }
 
-/** Has the weekday, because Android can leave a widget unchanged for days. */
+/** Includes the weekday, because Android can leave a widget unchanged for days. */
 function formatDataTime(fetchedAt) {
   const weekday = SHORT_WEEKDAY_NAMES[getChicagoParts(fetchedAt).weekday];
   return `${weekday} ${formatTimeOfDay(fetchedAt)}`;

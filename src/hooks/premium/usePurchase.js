@@ -20,7 +20,7 @@ export function usePurchase() {
 
   const outcome = action.outcome ?? initialOutcome;
 
-  /** An open purchase stays open until the store or the server has news of it. */
+  /** An open purchase stays open until the store or the server reports its outcome. */
   async function checkOpenPurchase() {
     const nextOutcome = await dispatch(refreshEntitlement());
     // While a payment is pending, "lapsed" describes the previous subscription.

@@ -14,7 +14,7 @@ import { fetchStopDepartures } from '../boards/departuresApi.js';
 import { selectIsPremium } from '../premium/entitlementSlice.js';
 import { selectAlarms } from './alarmsSlice.js';
 
-/** The departures that the alarms' occurrences mean, by occurrence key. */
+/** The candidate departures of the alarms' occurrences, by occurrence key. */
 export const alarmLookupsSlice = createSlice({
   name: 'alarmLookups',
   initialState: { byKey: {} },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getAgencyId } from '../../domain/agencies.js';
 import { splitIntoChunks } from '../../utils/collections.js';
 import { api, fetchQuery } from '../api.js';
 import { instantSchema } from '../schemas.js';
@@ -46,7 +47,7 @@ export const { getDepartures } = api.injectEndpoints({
 }).endpoints;
 
 function getStopStatus(stopId, { feedStatuses, unknownStopIds }) {
-  const feedStatus = stopId.startsWith('metra:') ? feedStatuses.metra : feedStatuses.cta;
+  const feedStatus = feedStatuses[getAgencyId(stopId)];
   if (!feedStatus.hasTimetable) return 'noTimetable';
   if (unknownStopIds.includes(stopId)) return 'unknownStop';
   return feedStatus.status === 'live' ? 'live' : 'scheduled';

@@ -21,7 +21,7 @@ export const fetchTripUpdate = (tripId) => async (dispatch) => {
   try {
     const [stopTimesResponse, { vehicle }] = await Promise.all([
       dispatch(fetchQuery(getStopTimes, tripId)),
-      // The stops are of use without a position.
+      // A failed position request must not discard the stop times.
       dispatch(fetchQuery(getVehicle, tripId)).catch(() => ({ vehicle: null })),
     ]);
     return { ...stopTimesResponse, vehicle };
