@@ -57,8 +57,7 @@ function getSlackNote(leadTime, isTransfer) {
   if (!leadTime || leadTime.slackMinutes === null || leadTime.minutes >= MAX_COUNTDOWN_MINUTES)
     return null;
   const minutes = Math.floor(leadTime.slackMinutes);
-  if (leadTime.slackMinutes <= 1)
-    return { text: isTransfer ? 'No time to spare' : 'Leave now', color: 'tight' };
+  if (minutes <= 1) return { text: isTransfer ? 'No time to spare' : 'Leave now', color: 'tight' };
   return { text: isTransfer ? `${minutes} min to spare` : `Leave in ${minutes} min` };
 }
 

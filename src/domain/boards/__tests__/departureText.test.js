@@ -17,6 +17,7 @@ describe('row notes', () => {
   test.each([
     [{ inMinutes: 8.5 }, ['Leave in 4 min']],
     [{ inMinutes: 5 }, ['Leave now']],
+    [{ inMinutes: 5.5 }, ['Leave now']],
     [{ inMinutes: 3 }, []],
     [{ inMinutes: 8, realtime: false }, ['Leave in 4 min', 'Scheduled']],
     [{ inMinutes: 8, realtime: false, untracked: true }, ['Not tracked, may not come']],
