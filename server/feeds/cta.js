@@ -1,5 +1,5 @@
 /** Returns the request for one of CTA's GTFS-Realtime feeds, or null without a key. */
-export function getCtaRequest({ ctaRealtimeUrl, ctaApiKey }, feedName) {
+function getCtaRequest({ ctaRealtimeUrl, ctaApiKey }, feedName) {
   if (!ctaApiKey) return null;
   const url = new URL(`${ctaRealtimeUrl}/${feedName}.pb`);
   url.searchParams.set('key', ctaApiKey);

@@ -1,7 +1,7 @@
 const USER_AGENT = 'Catch312/1.0';
 
 /** An agency's HTTP error. The message leaves out the URL, which can hold a key. */
-export class UpstreamStatusError extends Error {
+class UpstreamStatusError extends Error {
   constructor(status) {
     super(`The upstream server answered HTTP ${status}`);
     this.name = 'UpstreamStatusError';

@@ -48,9 +48,3 @@ export function readFeedMessage(body) {
 }
 
 export const decodeEntity = (encodedEntity) => FeedEntity.decode(encodedEntity);
-
-/** Decodes a small feed whole, into `{ timestamp, entities }`. */
-export function decodeFeedMessage(body) {
-  const { timestamp, encodedEntities } = readFeedMessage(body);
-  return { timestamp, entities: encodedEntities.map(decodeEntity) };
-}
