@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
-import { RefreshControl, ScrollView } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme.js';
 import { formatFavoriteUsage } from '../../domain/favorites.js';
 import { useBoardRefreshControl } from '../../hooks/boards/useBoardRefreshControl.js';
 import { useFavoriteLimit, useFavoritesScope } from '../../hooks/favorites/useFavorites.js';
@@ -13,6 +14,9 @@ import { useContentStyle } from '../common/Screen.js';
 import ExtraFavoritesHeader from './ExtraFavoritesHeader.js';
 import FavoriteCard from './FavoriteCard.js';
 
+/** A downtown station's card fills most of a screen. */
+const INITIAL_CARD_COUNT = 5;
+
 /** Each favorite with its departures. `boards` are keyed by favorite id; `extras` are over the limit. */
 const FavoritesList = ({ favorites, extras, boards, connection }) => {
   const navigation = useNavigation();
@@ -21,24 +25,20 @@ const FavoritesList = ({ favorites, extras, boards, connection }) => {
   const scope = useFavoritesScope();
   const limit = useFavoriteLimit();
 
-  const renderCard = (favorite) => (
-    <FavoriteCard
-      key={favorite.id}
-      favorite={favorite}
-      board={boards.find(({ key }) => key === favorite.id)}
-    />
+  const renderCard = ({ item: favorite }) => (
+    <View style={styles.stack}>
+      {favorite === extras[0] && <ExtraFavoritesHeader />}
+      <FavoriteCard favorite={favorite} board={boards.find(({ key }) => key === favorite.id)} />
+    </View>
   );
-
-  return (
-    <ScrollView
-      refreshControl={<RefreshControl {...refreshControlProps} />}
-      contentContainerStyle={contentStyle}
-    >
-      <ConnectionNotice connection={connection} />
-      <BoardAlerts {...scope} />
-      {favorites.map(renderCard)}
-      {extras.length > 0 && <ExtraFavoritesHeader />}
-      {extras.map(renderCard)}
+  const header = (
+    <>
+      <ConnectionNotice connection={connection} style={styles.notice} />
+      <BoardAlerts {...scope} style={styles.notice} />
+    </>
+  );
+  const footer = (
+    <View style={styles.stack}>
       {favorites.length < limit && (
         <Button
           isCompact
@@ -56,8 +56,28 @@ const FavoritesList = ({ favorites, extras, boards, connection }) => {
         label="All alerts"
         onPress={() => navigation.navigate('Alerts')}
       />
-    </ScrollView>
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={[...favorites, ...extras]}
+      renderItem={renderCard}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={5}
+      refreshControl={<RefreshControl {...refreshControlProps} />}
+      contentContainerStyle={[contentStyle, styles.content]}
+    />
   );
 };
+
+const styles = StyleSheet.create({
+  // The list spaces its own cells, so that an empty header leaves no gap.
+  content: { gap: 0 },
+  notice: { marginBottom: SPACING.md },
+  stack: { gap: SPACING.md, marginBottom: SPACING.md },
+});
 
 export default FavoritesList;
