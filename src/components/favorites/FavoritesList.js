@@ -66,7 +66,7 @@ const FavoritesList = ({ favorites, extras, boards, connection }) => {
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       initialNumToRender={INITIAL_CARD_COUNT}
-      windowSize={5}
+      windowSize={3}
       refreshControl={<RefreshControl {...refreshControlProps} />}
       contentContainerStyle={[contentStyle, styles.content]}
     />

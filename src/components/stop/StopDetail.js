@@ -74,7 +74,7 @@ const StopDetail = ({ stop, transfer }) => {
         }
         stickySectionHeadersEnabled={false}
         initialNumToRender={INITIAL_ITEM_COUNT}
-        windowSize={5}
+        windowSize={3}
         onScroll={handleScroll}
         refreshControl={<RefreshControl {...refreshControlProps} progressViewOffset={insets.top} />}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
