@@ -30,19 +30,18 @@ export const getTripSummary = (page) =>
 
 export const getTripBar = (page) => page.getByRole('button', { name: /^Your trip, / });
 
-/**
- * Resolves to the top of the trip's summary once the sheet is at rest. To click a control that is
- * still sliding in, Playwright scrolls the sheet's container, which a phone cannot do.
- */
-export async function waitForTripSheet(page) {
+/** Resolves to the top of locator once the sheet that holds it is at rest. */
+export async function waitForSheetRest(locator) {
   let top;
   await expect(async () => {
     const previousTop = top;
-    top = (await getTripSummary(page).boundingBox()).y;
+    top = (await locator.boundingBox()).y;
     expect(top).toBe(previousTop);
   }).toPass({ intervals: [SHEET_POLL_MS] });
   return top;
 }
+
+export const waitForTripSheet = (page) => waitForSheetRest(getTripSummary(page));
 
 export async function openPicker({ page }, { tab, chip }) {
   if (tab) await page.getByRole('tab', { name: tab }).click();
